@@ -1,0 +1,37 @@
+/** The error codes that a server sends, with the HTTP status of each. */
+export const HTTP_STATUS_BY_ERROR_CODE = {
+  invalidRequest: 400,
+  unauthorized: 401,
+  notFound: 404,
+  conflict: 409,
+  tooLarge: 413,
+  serverError: 500,
+} as const;
+
+export type ServerErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
+
+/** The error codes that only a client produces. */
+export type ClientErrorCode =
+  | "network"
+  | "timeout"
+  | "redirect"
+  | "invalidResponse"
+  | "unsupportedProtocol"
+  | "socketBlocked";
+
+export type ApiErrorCode = ServerErrorCode | ClientErrorCode;
+
+/** Holds no request, response or cause, because those contain the token. */
+export class ApiError extends Error {
+  override readonly name = "ApiError";
+  readonly code: ApiErrorCode;
+
+  constructor(code: ApiErrorCode, message: string) {
+    super(message);
+    this.code = code;
+  }
+}
+
+export function hasErrorCode(error: unknown, code: ApiErrorCode): error is ApiError {
+  return error instanceof ApiError && error.code === code;
+}
