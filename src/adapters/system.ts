@@ -1,0 +1,21 @@
+import type { Unsubscribe } from "@/lib/emitter";
+
+export interface Clipboard {
+  getText(): Promise<string>;
+  setText(text: string): Promise<void>;
+}
+
+export interface Lifecycle {
+  isForeground(): boolean;
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface Links {
+  openUrl(url: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+}
+
+export interface NetworkMonitor {
+  /** Reports every change of network, including a switch from one available network to another. */
+  subscribe(listener: (isAvailable: boolean) => void): Unsubscribe;
+}
