@@ -35,3 +35,9 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, code: ApiErrorCode): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
+
+/** Keeps an `ApiError`, and reports any other failure of a server as `serverError`. */
+export function toServerError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  return new ApiError("serverError", error instanceof Error ? error.message : String(error));
+}

@@ -14,7 +14,12 @@ export const textSchema = z
   .min(1)
   .refine((text) => getByteLength(text) <= MAX_TEXT_BYTES, {
     error: `text must be at most ${MAX_TEXT_BYTES} bytes`,
+    params: { isTooLarge: true },
   });
+
+const promptSchema = textSchema.refine((text) => /\S/.test(text), {
+  error: "text must not be blank",
+});
 
 const titleSchema = z.string().trim().min(1).max(MAX_TITLE_LENGTH);
 
@@ -30,22 +35,26 @@ export const createSessionRequestSchema = z.discriminatedUnion("kind", [
     kind: z.literal("agent"),
     agentType: idSchema,
     accountId: idSchema,
-    firstPrompt: textSchema.optional(),
+    firstPrompt: promptSchema.optional(),
   }),
 ]);
 
 export const renameRequestSchema = z.object({ title: titleSchema });
 
-export const replyRequestSchema = z.object({ requestId: idSchema, text: textSchema });
+export const replyRequestSchema = z.object({ requestId: idSchema, text: promptSchema });
 
 export const answerRequestSchema = z.object({ inputRequestId: idSchema, optionId: idSchema });
 
 /** `before` and `after` are entry ids, both exclusive. With neither, the newest page is returned. */
-export const transcriptQuerySchema = z.object({
-  before: idSchema.optional(),
-  after: idSchema.optional(),
-  limit: z.coerce.number().int().min(1).max(MAX_TRANSCRIPT_PAGE_SIZE),
-});
+export const transcriptQuerySchema = z
+  .object({
+    before: idSchema.optional(),
+    after: idSchema.optional(),
+    limit: z.coerce.number().int().min(1).max(MAX_TRANSCRIPT_PAGE_SIZE),
+  })
+  .refine((query) => query.before === undefined || query.after === undefined, {
+    error: "before and after must not be combined",
+  });
 
 /** Selects up to `limit` rows that end just above the row whose index is `cursor`. */
 export const historyQuerySchema = z.object({

@@ -1,0 +1,67 @@
+import { ApiError } from "@/lib/protocol/api-error";
+import type { Session } from "@/lib/protocol/records";
+import type { AnswerRequest, ReplyRequest } from "@/lib/protocol/requests";
+
+import type { Backend } from "./backend";
+import { createRequestCache } from "./request-cache";
+import type { SessionRegistry } from "./session-registry";
+import { createTaskQueue, type Enqueue } from "./task-queue";
+
+export interface AgentControl {
+  sendReply(sessionId: string, request: ReplyRequest): Promise<void>;
+  sendAnswer(sessionId: string, request: AnswerRequest): Promise<void>;
+  interruptSession(sessionId: string): Promise<void>;
+  removeSession(sessionId: string): void;
+}
+
+/** Ensures that an answer reaches only its own question, and that a reply is never an approval. */
+export function createAgentControl(registry: SessionRegistry, backend: Backend): AgentControl {
+  const queues = new Map<string, Enqueue>();
+  const runReplyOnce = createRequestCache<void>();
+
+  /** `task` sees the session as the previous task left it. */
+  async function run(sessionId: string, task: (session: Session) => Promise<void>): Promise<void> {
+    if (registry.getSession(sessionId).kind !== "agent") {
+      throw new ApiError("conflict", `session "${sessionId}" is not an agent session`);
+    }
+    const enqueue = queues.get(sessionId) ?? createTaskQueue();
+    queues.set(sessionId, enqueue);
+    await enqueue(() => task(registry.getSession(sessionId)));
+  }
+
+  return {
+    sendReply: (sessionId, request) =>
+      runReplyOnce(JSON.stringify([sessionId, request.requestId]), () =>
+        run(sessionId, async ({ inputRequest }) => {
+          if (inputRequest?.options.length) {
+            throw new ApiError("conflict", `input request "${inputRequest.id}" needs an answer`);
+          }
+          await backend.sendReply(sessionId, request);
+        }),
+      ),
+    sendAnswer: (sessionId, request) =>
+      run(sessionId, async ({ inputRequest }) => {
+        const { inputRequestId, optionId } = request;
+        if (inputRequest?.id !== inputRequestId) {
+          throw new ApiError("conflict", `input request "${inputRequestId}" is not pending`);
+        }
+        if (!inputRequest.options.some((option) => option.id === optionId)) {
+          throw new ApiError("invalidRequest", `optionId "${optionId}" is not an option`);
+        }
+        await backend.sendAnswer(sessionId, request);
+        // A real agent reports its next status later. A second answer must already be refused.
+        if (registry.findSession(sessionId)?.inputRequest?.id === inputRequestId) {
+          registry.updateSession(sessionId, { status: "running" });
+        }
+      }),
+    interruptSession: (sessionId) =>
+      run(sessionId, async ({ status }) => {
+        if (status === "running" || status === "needsInput") {
+          await backend.interruptSession(sessionId);
+        }
+      }),
+    removeSession(sessionId) {
+      queues.delete(sessionId);
+    },
+  };
+}

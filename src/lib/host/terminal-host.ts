@@ -1,0 +1,128 @@
+import { ApiError } from "@/lib/protocol/api-error";
+import { parseRequest } from "@/lib/protocol/request-parser";
+import {
+  terminalInputSchema,
+  terminalSizeSchema,
+  type TerminalAttachment,
+  type TerminalAttachRequest,
+  type TerminalFrame,
+} from "@/lib/protocol/terminal";
+
+import type { Backend } from "./backend";
+import { createLruMap } from "./lru-map";
+import { createSharedTerminal, type SharedTerminal, type Viewer } from "./shared-terminal";
+
+/** How long output is logged after the last client left. A later attach gets a snapshot. */
+export const RESUME_TIMEOUT_MS = 5 * 60_000;
+export const MAX_INPUT_STREAM_COUNT = 1000;
+
+/** An attachment that can be ended before it is ready. */
+export interface PendingAttachment {
+  attachment: Promise<TerminalAttachment>;
+  detach(): void;
+}
+
+export interface TerminalHost {
+  attach(
+    channelId: number,
+    request: TerminalAttachRequest,
+    onFrame: (frame: TerminalFrame) => void,
+  ): PendingAttachment;
+  closeTerminal(sessionId: string): void;
+  close(): void;
+}
+
+interface OpenTerminal {
+  terminal: SharedTerminal;
+  closeTimer?: ReturnType<typeof setTimeout>;
+}
+
+/** Opens terminals on demand, and applies each input of each input stream once. */
+export function createTerminalHost(backend: Backend): TerminalHost {
+  const openTerminals = new Map<string, OpenTerminal>();
+  const inputStreams = createLruMap<{ lastSequence: number }>(MAX_INPUT_STREAM_COUNT);
+
+  function getOpenTerminal(sessionId: string): OpenTerminal {
+    const open = openTerminals.get(sessionId) ?? {
+      terminal: createSharedTerminal(
+        (listener) => backend.openTerminal(sessionId, listener),
+        (error) => backend.reportError(error),
+      ),
+    };
+    clearTimeout(open.closeTimer);
+    openTerminals.set(sessionId, open);
+    return open;
+  }
+
+  function closeTerminal(sessionId: string): void {
+    const open = openTerminals.get(sessionId);
+    clearTimeout(open?.closeTimer);
+    open?.terminal.close();
+    openTerminals.delete(sessionId);
+  }
+
+  const attach: TerminalHost["attach"] = (channelId, request, onFrame) => {
+    const { sessionId, inputStreamId, offset, columnCount, rowCount } = request;
+    const streamKey = JSON.stringify([sessionId, inputStreamId]);
+    const knownStream = inputStreams.get(streamKey);
+    const stream = knownStream ?? { lastSequence: 0 };
+    inputStreams.set(streamKey, stream);
+
+    const open = getOpenTerminal(sessionId);
+    const { terminal } = open;
+    const size = { columnCount, rowCount };
+    const viewer: Viewer = { inputStreamId, channelId, onFrame, size, state: "attaching" };
+
+    /** A newer attachment of the same channel and stream also serves this one's input. */
+    function findCurrentViewer(): Viewer | undefined {
+      const current = terminal.findViewer(inputStreamId);
+      return current?.channelId === channelId ? current : undefined;
+    }
+
+    function detach(): void {
+      if (terminal.findViewer(inputStreamId) !== viewer) return;
+      terminal.removeViewer(viewer);
+      if (terminal.hasViewers()) return;
+      open.closeTimer = setTimeout(() => closeTerminal(sessionId), RESUME_TIMEOUT_MS);
+    }
+
+    const sendInput: TerminalAttachment["sendInput"] = async (input) => {
+      const { sequence, kind, data } = parseRequest(terminalInputSchema, input);
+      const current = findCurrentViewer();
+      if (!current) throw new ApiError("conflict", `session "${sessionId}" is not attached`);
+      await terminal.runInput(current, async (backendTerminal) => {
+        if (sequence <= stream.lastSequence) return;
+        // Recorded first: a write that fails halfway must not be repeated.
+        stream.lastSequence = sequence;
+        await backendTerminal.writeInput(kind, data);
+      });
+    };
+
+    const attachment = terminal.addViewer(viewer, knownStream && offset).then(
+      (): TerminalAttachment => ({
+        lastInputSequence: knownStream ? stream.lastSequence : null,
+        sendInput,
+        resize(newSize) {
+          const current = findCurrentViewer();
+          if (current) terminal.resize(current, parseRequest(terminalSizeSchema, newSize));
+        },
+        // Frames are delivered by function call, so there is no backlog to control.
+        acknowledgeOutput() {},
+        detach,
+      }),
+      (error: unknown) => {
+        detach();
+        throw error;
+      },
+    );
+    return { attachment, detach };
+  };
+
+  return {
+    attach,
+    closeTerminal,
+    close() {
+      for (const sessionId of openTerminals.keys()) closeTerminal(sessionId);
+    },
+  };
+}
