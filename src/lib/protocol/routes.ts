@@ -24,6 +24,7 @@ export const EVENTS = {
   projectUpdated: "project:updated",
   projectRemoved: "project:removed",
   transcriptAppended: "transcript:appended",
+  terminalAttached: "terminal:attached",
   terminalSnapshot: "terminal:snapshot",
   terminalOutput: "terminal:output",
   ping: "connection:ping",
@@ -33,5 +34,4 @@ export const EVENTS = {
   terminalInput: "terminal:input",
   terminalResize: "terminal:resize",
   terminalDetach: "terminal:detach",
-  terminalAck: "terminal:ack",
 } as const;

@@ -44,6 +44,8 @@ export interface HistoryPage {
 export interface ChannelListener {
   onOpen(): void;
   onEvent(event: ServerEvent): void;
+  /** Called for every packet of a network channel, heartbeats included. */
+  onActivity?(): void;
   /** Called once, if the channel fails to open or is lost. */
   onClose(error: ApiError): void;
 }

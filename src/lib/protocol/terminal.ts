@@ -15,6 +15,8 @@ export const terminalAttachRequestSchema = terminalSizeSchema.extend({
   inputStreamId: idSchema,
   /** The offset of the last frame that the client received. Omitted to request a snapshot. */
   offset: countSchema.optional(),
+  /** The client's estimate, which flow control uses until the server has measured its own. */
+  roundTripMs: z.number().nonnegative().optional(),
 });
 
 export const terminalInputSchema = z.object({

@@ -1,0 +1,135 @@
+import { io } from "socket.io-client";
+import { z } from "zod";
+
+import { ApiError } from "@/lib/protocol/api-error";
+import { serverEventSchema } from "@/lib/protocol/events";
+import { EVENTS, SOCKET_PATH } from "@/lib/protocol/routes";
+import type { ChannelListener, ServerChannel } from "@/lib/protocol/server-api";
+
+import {
+  createNetworkError,
+  createServerError,
+  createTimeoutError,
+  errorBodySchema,
+  toApiError,
+} from "./client-errors";
+import { REQUEST_TIMEOUT_MS } from "./http-client";
+import { describeIssue, type InvalidRecordHandler } from "./response-parser";
+import { createSocketTerminal } from "./socket-terminal";
+
+const SERVER_EVENT_NAMES = serverEventSchema.options.map((option) => option.shape.type.value);
+const acknowledgementSchema = z.object({ error: errorBodySchema.optional() });
+
+interface SocketChannelOptions {
+  baseUrl: string;
+  readToken: () => Promise<string>;
+  listener: ChannelListener;
+  onInvalidRecord: InvalidRecordHandler;
+}
+
+export function openSocketChannel(options: SocketChannelOptions): ServerChannel {
+  const { baseUrl, readToken, listener, onInvalidRecord } = options;
+  const { origin, pathname } = new URL(baseUrl);
+  const pendingRejections = new Set<(error: ApiError) => void>();
+  let token = "";
+  let closeError: ApiError | undefined;
+
+  // A path in the URL would select a namespace, so the base URL's prefix goes in `path`.
+  const socket = io(origin, {
+    path: pathname.replace(/\/$/, "") + SOCKET_PATH,
+    transports: ["websocket", "polling"],
+    tryAllTransports: true,
+    autoConnect: false,
+    forceNew: true,
+    reconnection: false,
+    auth: (sendAuth) => sendAuth({ token, terminal: terminal.takeHandshakeRequest() }),
+  });
+  const terminal = createSocketTerminal({
+    socket,
+    createRequest,
+    sendRequest,
+    createError: (body) => createServerError(body, token),
+    onProtocolError: (message) => fail(new ApiError("invalidResponse", message)),
+  });
+  // The Manager's own timeout does not cover the Socket.IO handshake that follows the transport's.
+  const handshakeTimer = setTimeout(
+    () => fail(createTimeoutError("Socket handshake", REQUEST_TIMEOUT_MS)),
+    REQUEST_TIMEOUT_MS,
+  );
+
+  socket.on("connect", () => {
+    clearTimeout(handshakeTimer);
+    socket.io.engine.on("packet", () => {
+      if (!closeError) listener.onActivity?.();
+    });
+    listener.onOpen();
+  });
+  socket.on("connect_error", (error) => {
+    const body = errorBodySchema.safeParse("data" in error ? error.data : undefined).data;
+    fail(body ? createServerError(body, token) : createNetworkError());
+  });
+  socket.on("disconnect", () => fail(createNetworkError()));
+  for (const type of SERVER_EVENT_NAMES) {
+    socket.on(type, (payload: object) => {
+      const result = serverEventSchema.safeParse({ ...payload, type });
+      if (result.success) listener.onEvent(result.data);
+      else onInvalidRecord(`Skipped invalid ${type} event (${describeIssue(result.error)})`);
+    });
+  }
+  readToken()
+    .then(connect)
+    .catch((error: unknown) => fail(toApiError(error)));
+
+  function connect(storedToken: string): void {
+    if (closeError) return;
+    token = storedToken;
+    socket.io.opts.extraHeaders = { Authorization: `Bearer ${token}` };
+    socket.connect();
+  }
+
+  /** Creates a promise that rejects if the channel closes before `start` settles it. */
+  function createRequest<Value>(
+    start: (resolve: (value: Value) => void, reject: (error: ApiError) => void) => void,
+  ): Promise<Value> {
+    if (closeError) return Promise.reject(closeError);
+    let rejectRequest: (error: ApiError) => void;
+    return new Promise<Value>((resolve, reject) => {
+      rejectRequest = reject;
+      pendingRejections.add(reject);
+      start(resolve, reject);
+    }).finally(() => pendingRejections.delete(rejectRequest));
+  }
+
+  function sendRequest(event: string, payload: object): Promise<void> {
+    return createRequest((resolve, reject) => {
+      socket.emit(event, payload, (acknowledgement: unknown) => {
+        const body = acknowledgementSchema.safeParse(acknowledgement).data?.error;
+        if (body) reject(createServerError(body, token));
+        else resolve();
+      });
+    });
+  }
+
+  function close(error: ApiError): void {
+    closeError = error;
+    clearTimeout(handshakeTimer);
+    socket.off().disconnect();
+    for (const reject of pendingRejections) reject(error);
+  }
+
+  function fail(error: ApiError): void {
+    if (closeError) return;
+    close(error);
+    listener.onClose(error);
+  }
+
+  return {
+    ping: () => sendRequest(EVENTS.ping, {}),
+    attachTranscript: (sessionId) => sendRequest(EVENTS.transcriptAttach, { sessionId }),
+    detachTranscript(sessionId) {
+      socket.emit(EVENTS.transcriptDetach, { sessionId });
+    },
+    attachTerminal: terminal.attach,
+    close: () => close(closeError ?? createNetworkError()),
+  };
+}
