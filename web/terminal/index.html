@@ -10,7 +10,17 @@
     <title>Terminal</title>
   </head>
   <body>
-    <main id="viewport"></main>
+    <main id="viewport">
+      <button id="page-up" class="screen-reader-only">Show earlier lines</button>
+      <div id="rows" role="list" aria-label="Terminal output"></div>
+      <button id="page-down" class="screen-reader-only">Show later lines</button>
+      <div id="cursor"></div>
+      <div id="highlights"></div>
+      <div id="scrollbar"></div>
+    </main>
+    <div id="start-handle" class="handle" hidden></div>
+    <div id="end-handle" class="handle" hidden></div>
+    <button id="copy" hidden>Copy</button>
     <script type="module" src="./src/main.ts"></script>
   </body>
 </html>

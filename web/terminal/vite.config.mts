@@ -1,9 +1,11 @@
+import { fileURLToPath } from "node:url";
+
 import { defineConfig, type Plugin } from "vite";
 import { viteSingleFile } from "vite-plugin-singlefile";
 
 export default defineConfig({
   plugins: [viteSingleFile(), emitHtmlModule()],
-  resolve: { tsconfigPaths: true },
+  resolve: { alias: { "@": fileURLToPath(new URL("../../src", import.meta.url)) } },
   build: {
     outDir: "../../dist/terminal",
     emptyOutDir: false,
@@ -18,14 +20,18 @@ function emitHtmlModule(): Plugin {
   return {
     name: "emit-html-module",
     enforce: "post",
-    generateBundle(_options, bundle) {
-      const page = bundle["index.html"];
-      if (page?.type !== "asset") return this.error("index.html is missing from the bundle");
-      this.emitFile({
-        type: "asset",
-        fileName: "terminal-html.ts",
-        source: `export const terminalHtml: string = ${JSON.stringify(page.source)};\n`,
-      });
+    generateBundle: {
+      // Runs after viteSingleFile has inlined the script and the styles.
+      order: "post",
+      handler(_options, bundle) {
+        const page = bundle["index.html"];
+        if (page?.type !== "asset") return this.error("index.html is missing from the bundle");
+        this.emitFile({
+          type: "asset",
+          fileName: "terminal-html.ts",
+          source: `export const terminalHtml: string = ${JSON.stringify(page.source)};\n`,
+        });
+      },
     },
   };
 }

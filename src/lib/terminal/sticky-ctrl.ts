@@ -1,0 +1,47 @@
+import { createEmitter, type Unsubscribe } from "@/lib/emitter";
+
+/** Longer than the platforms' 300 ms, because a thumb on a small key is slower. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+export type CtrlState = "off" | "armed" | "locked";
+
+export interface StickyCtrl {
+  getState: () => CtrlState;
+  subscribe: (listener: () => void) => Unsubscribe;
+  /** One tap arms Ctrl for the next key, a double tap locks it, and any other tap turns it off. */
+  handleTap: () => void;
+  /** Locks Ctrl without a double tap, which screen readers reserve for themselves. */
+  lock: () => void;
+  /** Returns whether Ctrl applies to the key being sent, and releases it unless it is locked. */
+  consumeModifier: () => boolean;
+}
+
+export function createStickyCtrl(): StickyCtrl {
+  const changes = createEmitter();
+  let state: CtrlState = "off";
+  let armedAt = 0;
+
+  function setState(nextState: CtrlState): void {
+    state = nextState;
+    changes.emit();
+  }
+
+  return {
+    getState: () => state,
+    subscribe: changes.subscribe,
+    handleTap() {
+      if (state === "off") {
+        armedAt = Date.now();
+        return setState("armed");
+      }
+      const isDoubleTap = state === "armed" && Date.now() - armedAt <= DOUBLE_TAP_INTERVAL_MS;
+      setState(isDoubleTap ? "locked" : "off");
+    },
+    lock: () => setState("locked"),
+    consumeModifier() {
+      const isActive = state !== "off";
+      if (state === "armed") setState("off");
+      return isActive;
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import { clamp, getCellSize } from "@/lib/terminal/grid";
+
+import { getElement, moveElement } from "./dom";
+import type { Selection } from "./selection";
+import type { CellRange } from "./text-range";
+import type { Viewport } from "./viewport";
+
+const BUTTON_MARGIN = 8;
+const HANDLE_HEIGHT = 44;
+
+/** Returns a function that draws the highlight, the two handles and the Copy button. */
+export function createSelectionRenderer(viewport: Viewport, selection: Selection): () => void {
+  const highlights = getElement("highlights");
+  const startHandle = getElement("start-handle");
+  const endHandle = getElement("end-handle");
+  const copyButton = getElement("copy");
+
+  function createHighlights({ start, end }: CellRange): HTMLElement[] {
+    const visible = viewport.getVisibleRange();
+    const firstIndex = Math.max(start.rowIndex, visible.start);
+    const length = Math.min(end.rowIndex + 1, visible.end) - firstIndex;
+    const { columnCount } = viewport.getScrollback().emulator.size;
+    const cell = getCellSize(viewport.getFontSize());
+    return Array.from({ length }, (_, offset) => {
+      const rowIndex = firstIndex + offset;
+      const columnIndex = rowIndex === start.rowIndex ? start.columnIndex : 0;
+      const endColumnIndex = rowIndex === end.rowIndex ? end.columnIndex + 1 : columnCount;
+      const element = document.createElement("div");
+      element.style.width = `${(endColumnIndex - columnIndex) * cell.width}px`;
+      moveElement(element, viewport.getPointOf({ rowIndex, columnIndex }));
+      return element;
+    });
+  }
+
+  function moveControls({ start, end }: CellRange): void {
+    const cell = getCellSize(viewport.getFontSize());
+    const first = viewport.getPointOf(start);
+    const last = viewport.getPointOf(end);
+    moveElement(startHandle, { x: first.x, y: first.y + cell.height });
+    moveElement(endHandle, { x: last.x + cell.width, y: last.y + cell.height });
+
+    // The button goes above the selection if it fits there, otherwise below the end handle.
+    const { offsetWidth, offsetHeight } = copyButton;
+    const { width, height } = viewport.getSize();
+    const above = first.y - offsetHeight - BUTTON_MARGIN;
+    const y = above >= 0 ? above : last.y + cell.height + HANDLE_HEIGHT;
+    const x = (first.x + last.x + cell.width - offsetWidth) / 2;
+    moveElement(copyButton, {
+      x: clamp(x, BUTTON_MARGIN, width - offsetWidth - BUTTON_MARGIN),
+      y: clamp(y, 0, height - offsetHeight - BUTTON_MARGIN),
+    });
+  }
+
+  return () => {
+    const range = selection.getRange();
+    for (const control of [startHandle, endHandle, copyButton]) control.hidden = !range;
+    highlights.replaceChildren(...(range ? createHighlights(range) : []));
+    if (range) moveControls(range);
+  };
+}

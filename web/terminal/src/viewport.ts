@@ -1,0 +1,136 @@
+import { createEmitter, type Unsubscribe } from "@/lib/emitter";
+import { clamp, type Dimensions, getCellSize, HORIZONTAL_PADDING } from "@/lib/terminal/grid";
+
+import type { CellPosition } from "./row";
+import type { RowRange, Scrollback } from "./scrollback";
+
+/** How far the view may move past the loaded rows, which makes room for the loading indicator. */
+const UNLOADED_ROW_ALLOWANCE = 4;
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Viewport {
+  subscribe: (listener: () => void) => Unsubscribe;
+  /** The rows on show. They lag behind the live ones after a snapshot, until the view follows. */
+  getScrollback(): Scrollback;
+  getLiveScrollback(): Scrollback;
+  getSize(): Dimensions;
+  getFontSize(): number;
+  getVisibleRange(): RowRange;
+  /** 0 at the oldest loaded row, 1 at the bottom. */
+  getScrollRatio(): number;
+  isScrolled(): boolean;
+  getCellAt(point: Point): CellPosition;
+  /** Returns the top left corner of the cell. */
+  getPointOf(cell: CellPosition): Point;
+  setLiveScrollback(scrollback: Scrollback): void;
+  setSize(size: Dimensions): void;
+  setFontSize(fontSize: number): void;
+  /** While pinned, the view follows neither output nor snapshots, even at the bottom. */
+  setPinned(isPinned: boolean): void;
+  /** Returns false if the view is already at that edge. */
+  scrollBy(distance: Point): boolean;
+  scrollToBottom(): void;
+  /** Call after rows were written or loaded. */
+  update(): void;
+}
+
+/** The part of the terminal that is on show, and the mapping between its cells and pixels. */
+export function createViewport(initialScrollback: Scrollback, initialFontSize: number): Viewport {
+  const changes = createEmitter();
+  let live = initialScrollback;
+  let shown = initialScrollback;
+  let size: Dimensions = { width: 0, height: 0 };
+  let fontSize = initialFontSize;
+  let cell = getCellSize(fontSize);
+  // A row index with a fraction, so that it survives a change of font size.
+  let top = 0;
+  let left = 0;
+  let isScrolled = false;
+  let isPinned = false;
+
+  function getBottomTop(): number {
+    const { emulator } = shown;
+    const fullRowCount = Math.floor(size.height / cell.height);
+    return Math.max(emulator.getScreenIndex(), emulator.getEndIndex() - fullRowCount);
+  }
+
+  function getMinimumTop(): number {
+    return Math.max(shown.getOldestIndex(), shown.getFirstLoadedIndex() - UNLOADED_ROW_ALLOWANCE);
+  }
+
+  function update(): void {
+    if (isScrolled) {
+      top = Math.min(Math.max(top, getMinimumTop()), getBottomTop());
+      isScrolled = top < getBottomTop();
+    }
+    if (!isScrolled && !isPinned) {
+      shown.releaseRows();
+      shown = live;
+      top = getBottomTop();
+    }
+    const gridWidth = shown.emulator.size.columnCount * cell.width + 2 * HORIZONTAL_PADDING;
+    left = clamp(left, 0, gridWidth - size.width);
+    changes.emit();
+  }
+
+  return {
+    subscribe: changes.subscribe,
+    getScrollback: () => shown,
+    getLiveScrollback: () => live,
+    getSize: () => size,
+    getFontSize: () => fontSize,
+    getVisibleRange: () => ({
+      start: Math.floor(top),
+      end: Math.ceil(top + size.height / cell.height),
+    }),
+    getScrollRatio: () => (top - getMinimumTop()) / Math.max(1, getBottomTop() - getMinimumTop()),
+    isScrolled: () => isScrolled,
+    getCellAt({ x, y }) {
+      const { size: grid, getScreenIndex } = shown.emulator;
+      const columnIndex = Math.floor((x + left - HORIZONTAL_PADDING) / cell.width);
+      const rowIndex = Math.floor(top + clamp(y, 0, size.height - 1) / cell.height);
+      return {
+        columnIndex: clamp(columnIndex, 0, grid.columnCount - 1),
+        rowIndex: Math.min(rowIndex, getScreenIndex() + grid.rowCount - 1),
+      };
+    },
+    getPointOf: ({ rowIndex, columnIndex }) => ({
+      x: HORIZONTAL_PADDING + columnIndex * cell.width - left,
+      y: (rowIndex - top) * cell.height,
+    }),
+    setLiveScrollback(scrollback) {
+      live = scrollback;
+      update();
+    },
+    setSize(nextSize) {
+      size = nextSize;
+      update();
+    },
+    setFontSize(nextFontSize) {
+      fontSize = nextFontSize;
+      cell = getCellSize(fontSize);
+      update();
+    },
+    setPinned(nextIsPinned) {
+      isPinned = nextIsPinned;
+      update();
+    },
+    scrollBy({ x, y }) {
+      const previous = { top, left };
+      left += x;
+      top += y / cell.height;
+      if (y !== 0) isScrolled = true;
+      update();
+      return top !== previous.top || left !== previous.left;
+    },
+    scrollToBottom() {
+      isScrolled = false;
+      update();
+    },
+    update,
+  };
+}
