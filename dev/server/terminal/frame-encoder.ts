@@ -1,0 +1,23 @@
+import { constants, deflateRawSync } from "node:zlib";
+
+const DEFLATE_WINDOW_BYTES = 32 * 1024;
+/** A binary attachment costs a placeholder and a second packet. Below this size, base64 costs less. */
+const MIN_BINARY_BYTES = 400;
+
+/** Returns a function that encodes the frames of one attachment, which must be sent in order. */
+export function createFrameEncoder(isCompressed: boolean): (data: Uint8Array) => string | Buffer {
+  let dictionary: Buffer = Buffer.alloc(0);
+
+  // With the previous bytes as its dictionary, each result continues one deflate stream. Unlike a
+  // zlib stream this is synchronous, so flow control knows the size of a frame at once.
+  function compress(data: Uint8Array): Buffer {
+    const compressed = deflateRawSync(data, { dictionary, finishFlush: constants.Z_SYNC_FLUSH });
+    dictionary = Buffer.concat([dictionary, data]).subarray(-DEFLATE_WINDOW_BYTES);
+    return compressed;
+  }
+
+  return (data) => {
+    const bytes = isCompressed ? compress(data) : Buffer.from(data);
+    return bytes.length < MIN_BINARY_BYTES ? bytes.toString("base64") : bytes;
+  };
+}

@@ -1,0 +1,72 @@
+/** In encoded bytes. Half a second at 64 kbit/s, which is the longest that an echo can wait. */
+export const MIN_WINDOW_BYTES = 4096;
+/** In decoded bytes. Bounds the client's render queue, however well the output compresses. */
+export const MAX_UNRENDERED_BYTES = 512 * 1024;
+/** The window grows while queueing delay is below this. More gives throughput and costs latency. */
+const MAX_QUEUEING_DELAY_MS = 100;
+/** Fewer acknowledgements save bytes, and more of them keep the window from stalling. */
+const ACKNOWLEDGEMENTS_PER_WINDOW = 3;
+/** The first frames are all acknowledged, because one sample may include a slow first render. */
+const INITIAL_SAMPLE_COUNT = 3;
+const DEFAULT_ROUND_TRIP_MS = 50;
+
+interface ByteCounts {
+  encoded: number;
+  decoded: number;
+}
+
+/** Limits the unacknowledged output of one attachment, adapting to the delay that it causes. */
+export interface SendWindow {
+  getSizeBytes(): number;
+  /** The lowest round-trip time measured, which is the one without queueing. */
+  getRoundTripMs(): number;
+  isOpen(): boolean;
+  /** If the frame needs an acknowledgement, returns the function to call when that arrives. */
+  recordFrame(frame: ByteCounts, isAcknowledgementRequired: boolean): (() => void) | undefined;
+}
+
+export function createSendWindow(initialRoundTripMs = DEFAULT_ROUND_TRIP_MS): SendWindow {
+  const inFlight: ByteCounts = { encoded: 0, decoded: 0 };
+  /** The part of `inFlight` that no requested acknowledgement covers yet. */
+  let uncovered: ByteCounts = { encoded: 0, decoded: 0 };
+  let sizeBytes = MIN_WINDOW_BYTES;
+  let minRoundTripMs: number | undefined;
+  let frameCount = 0;
+
+  function getUsedFraction({ encoded, decoded }: ByteCounts): number {
+    return Math.max(encoded / sizeBytes, decoded / MAX_UNRENDERED_BYTES);
+  }
+
+  function handleAcknowledgement(covered: ByteCounts, sampleMs: number): void {
+    minRoundTripMs = Math.min(minRoundTripMs ?? sampleMs, sampleMs);
+    if (sampleMs - minRoundTripMs > MAX_QUEUEING_DELAY_MS) {
+      sizeBytes = Math.max(MIN_WINDOW_BYTES, sizeBytes - Math.ceil(covered.encoded / 2));
+    } else if (inFlight.encoded >= sizeBytes / 2) {
+      // A window that is mostly unused has not been tested, so it does not grow.
+      sizeBytes += covered.encoded;
+    }
+    inFlight.encoded -= covered.encoded;
+    inFlight.decoded -= covered.decoded;
+  }
+
+  return {
+    getSizeBytes: () => sizeBytes,
+    getRoundTripMs: () => minRoundTripMs ?? initialRoundTripMs,
+    isOpen: () => getUsedFraction(inFlight) < 1,
+    recordFrame(frame, isAcknowledgementRequired) {
+      for (const counts of [inFlight, uncovered]) {
+        counts.encoded += frame.encoded;
+        counts.decoded += frame.decoded;
+      }
+      const isDue =
+        ++frameCount <= INITIAL_SAMPLE_COUNT ||
+        getUsedFraction(uncovered) >= 1 / ACKNOWLEDGEMENTS_PER_WINDOW ||
+        getUsedFraction(inFlight) >= 1;
+      if (!isDue && !isAcknowledgementRequired) return undefined;
+      const covered = uncovered;
+      const sentAt = performance.now();
+      uncovered = { encoded: 0, decoded: 0 };
+      return () => handleAcknowledgement(covered, performance.now() - sentAt);
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import type { Socket } from "socket.io";
+import { z } from "zod";
+
+import { ApiError, toServerError } from "@/lib/protocol/api-error";
+import { parseRequest } from "@/lib/protocol/request-parser";
+import { EVENTS } from "@/lib/protocol/routes";
+import type { ServerChannel } from "@/lib/protocol/server-api";
+import { terminalSizeSchema } from "@/lib/protocol/terminal";
+import { attachMessageSchema, inputMessageSchema } from "@/lib/protocol/terminal-messages";
+
+import { type SocketAttachment, startSocketAttachment } from "./socket-attachment";
+
+const attachmentIdSchema = attachMessageSchema.pick({ attachmentId: true });
+
+/** Serves the terminal messages of one authenticated socket. See docs/protocol-terminal.md. */
+export function registerTerminalHandlers(socket: Socket, channel: ServerChannel): void {
+  let attachment: SocketAttachment | undefined;
+
+  function attach(payload: unknown): void {
+    try {
+      const message = parseRequest(attachMessageSchema, payload);
+      attachment?.stop();
+      attachment = startSocketAttachment(socket, channel, message);
+    } catch (error) {
+      detach();
+      const { code, message } = toServerError(error);
+      const attachmentId = attachmentIdSchema.safeParse(payload).data?.attachmentId;
+      socket.emit(EVENTS.terminalAttached, { attachmentId, error: { code, message } });
+    }
+  }
+
+  function detach(): void {
+    attachment?.detach();
+    attachment = undefined;
+  }
+
+  function getAttachment(): SocketAttachment {
+    if (!attachment) throw new ApiError("conflict", "no terminal is attached");
+    return attachment;
+  }
+
+  socket.on(EVENTS.terminalAttach, attach);
+  socket.on(EVENTS.terminalDetach, detach);
+  socket.on("disconnect", detach);
+  handleRequest(socket, EVENTS.terminalInput, inputMessageSchema, (message) =>
+    getAttachment().receiveInput(message),
+  );
+  handleRequest(socket, EVENTS.terminalResize, terminalSizeSchema, (size) =>
+    getAttachment().resize(size),
+  );
+  if (socket.handshake.auth.terminal) attach(socket.handshake.auth.terminal);
+}
+
+function handleRequest<Payload>(
+  socket: Socket,
+  event: string,
+  schema: z.ZodType<Payload>,
+  handle: (payload: Payload) => void | Promise<void>,
+): void {
+  socket.on(event, async (payload: unknown, callback: unknown) => {
+    let result = {};
+    try {
+      await handle(parseRequest(schema, payload));
+    } catch (error) {
+      const { code, message } = toServerError(error);
+      result = { error: { code, message } };
+    }
+    if (typeof callback === "function") callback(result);
+  });
+}
