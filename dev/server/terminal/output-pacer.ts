@@ -54,7 +54,7 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
   let lastSentAt = -Infinity;
   /** A token bucket, kept as the time at which it will be full again. */
   let burstRestoredAt = 0;
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
   function getFrameIntervalMs(): number {
     const roundTripMs = window.getRoundTripMs();

@@ -1,5 +1,5 @@
 import type { Socket } from "socket.io";
-import { z } from "zod";
+import type { z } from "zod";
 
 import { ApiError, toServerError } from "@/lib/protocol/api-error";
 import { parseRequest } from "@/lib/protocol/request-parser";
