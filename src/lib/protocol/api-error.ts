@@ -9,6 +9,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
 } as const;
 
 export type ServerErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
+type HttpErrorStatus = (typeof HTTP_STATUS_BY_ERROR_CODE)[ServerErrorCode];
 
 /** The error codes that only a client produces. */
 export type ClientErrorCode =
@@ -40,4 +41,10 @@ export function hasErrorCode(error: unknown, code: ApiErrorCode): error is ApiEr
 export function toServerError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   return new ApiError("serverError", error instanceof Error ? error.message : String(error));
+}
+
+/** A code that only a client produces has no status of its own, and maps to 500. */
+export function getHttpStatus(code: ApiErrorCode): HttpErrorStatus {
+  const statusByCode: Partial<Record<ApiErrorCode, HttpErrorStatus>> = HTTP_STATUS_BY_ERROR_CODE;
+  return statusByCode[code] ?? HTTP_STATUS_BY_ERROR_CODE.serverError;
 }

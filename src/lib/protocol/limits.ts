@@ -2,6 +2,8 @@ export const PROTOCOL_VERSION = 1;
 
 /** Applies to one paste, reply or first prompt, encoded as UTF-8. */
 export const MAX_TEXT_BYTES = 1_000_000;
+/** One JSON body or socket message. JSON escapes a control character as six bytes. */
+export const MAX_JSON_BYTES = 6 * MAX_TEXT_BYTES + 10_000;
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_RECORDING_MS = 5 * 60_000;
 export const MAX_RECORDING_BYTES = 10_000_000;
