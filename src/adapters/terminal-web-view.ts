@@ -1,4 +1,5 @@
 import type { Ref } from "react";
+import type { LayoutChangeEvent } from "react-native";
 
 export interface TerminalWebViewHandle {
   postMessage(message: string): void;
@@ -7,6 +8,7 @@ export interface TerminalWebViewHandle {
 export interface TerminalWebViewProps {
   ref: Ref<TerminalWebViewHandle>;
   html: string;
+  onLayout: (event: LayoutChangeEvent) => void;
   onMessage: (message: string) => void;
   /** The content process has ended, and the view must be remounted. */
   onTerminate: () => void;

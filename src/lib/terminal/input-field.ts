@@ -28,6 +28,11 @@ export interface InputField {
   reset(): void;
 }
 
+/** Typing at `caretIndex` would put the text before a sentinel. */
+export function isCaretAmongSentinels(value: string, caretIndex: number): boolean {
+  return SENTINELS.some((sentinel) => value.includes(sentinel, caretIndex));
+}
+
 /** Turns the successive values of a native text field into terminal input. */
 export function createInputField(): InputField {
   const states: Record<Sentinel, FieldState> = {
@@ -53,14 +58,19 @@ export function createInputField(): InputField {
     };
     states[sentinel] = next;
 
-    const lineChange = encodeLineChange(getSentText(previous), getSentText(next));
-    const erasedCount = text === "" ? Math.max(0, previous.sentinelCount - next.sentinelCount) : 0;
-    const data = lineChange + BACKSPACE.repeat(erasedCount);
     if (needsReset(next)) reset();
 
-    // A line break among other new text comes from the keyboard's own paste, and must not run it.
-    if (data.includes("\n") && data !== "\n") return { kind: "paste", data };
-    return { kind: "keys", data: data.replace("\n", "\r") };
+    if (value !== previous.value && value.replace("\n", "") === previous.value) {
+      return { kind: "keys", data: "\r" };
+    }
+    const erasedCount = text === "" ? Math.max(0, previous.sentinelCount - next.sentinelCount) : 0;
+    const data =
+      encodeLineChange(getSentText(previous), getSentText(next)) + BACKSPACE.repeat(erasedCount);
+    // Several new lines come from the keyboard's own paste, which must not run them.
+    if (data.length > 1 && data.includes("\n") && !data.includes(BACKSPACE)) {
+      return { kind: "paste", data };
+    }
+    return { kind: "keys", data: data.replaceAll("\n", "\r") };
   }
 
   return { getValue: () => states[sentinel].value, applyChange, reset };

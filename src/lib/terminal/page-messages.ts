@@ -45,7 +45,7 @@ const pageEventSchema = z.discriminatedUnion("type", [
     limit: z.int(),
   }),
   z.object({ type: z.literal("tapped") }),
-  z.object({ type: z.literal("linkTapped"), url: z.url({ protocol: /^https?$/ }) }),
+  z.object({ type: z.literal("linkTapped"), url: z.string().check(z.regex(/^https?:\/\//i)) }),
   z.object({ type: z.literal("selectionStarted") }),
   z.object({ type: z.literal("copyRequested"), text: z.string() }),
   z.object({ type: z.literal("pinched"), fontSize: z.int() }),

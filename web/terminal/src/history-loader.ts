@@ -13,10 +13,14 @@ export interface HistoryLoader {
 export function createHistoryLoader(viewport: Viewport): HistoryLoader {
   let state: "idle" | "loading" | "failed" = "idle";
 
-  /** A new width reflows the server's history, so the indexes of the rows on show are invalid. */
+  /** True if the server has reflowed or cleared its history since the snapshot that is on show. */
   function isOutdated(): boolean {
-    const shownSize = viewport.getScrollback().emulator.size;
-    return shownSize.columnCount !== viewport.getLiveScrollback().emulator.size.columnCount;
+    const shown = viewport.getScrollback().emulator;
+    const live = viewport.getLiveScrollback().emulator;
+    return (
+      live.size.columnCount !== shown.size.columnCount ||
+      live.getScreenIndex() + live.size.rowCount <= shown.getScreenIndex()
+    );
   }
 
   async function loadPage(): Promise<void> {

@@ -25,7 +25,7 @@ export function bindInteractions(
     const { getRow } = viewport.getScrollback();
     const range = findUrlAt(getRow, viewport.getCellAt(point));
     const url = range && getRangeText(getRow, range);
-    postEvent(url && isValidUrl(url) ? { type: "linkTapped", url } : { type: "tapped" });
+    postEvent(url ? { type: "linkTapped", url } : { type: "tapped" });
   }
 
   function handleLongPress(point: Point): void {
@@ -75,14 +75,5 @@ export function bindInteractions(
   // The page must not take the focus from the app's text input, or open the system's own menu.
   for (const type of ["mousedown", "contextmenu"]) {
     document.addEventListener(type, (event) => event.preventDefault());
-  }
-}
-
-// URL.canParse needs iOS 17.
-function isValidUrl(text: string): boolean {
-  try {
-    return new URL(text).hostname !== "";
-  } catch {
-    return false;
   }
 }

@@ -62,7 +62,3 @@ export function getColumnTexts(row: Row): string[] {
     return columnCount === 2 ? [text, ""] : [text];
   });
 }
-
-export function getRowText(row: Row): string {
-  return row.runs.map(({ text }) => text).join("");
-}

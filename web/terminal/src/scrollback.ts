@@ -30,6 +30,8 @@ export interface Scrollback {
   isRangeLoaded(range: RowRange): boolean;
   /** Fetches one page of the missing rows in or near `range`. */
   loadPageNear(range: RowRange): Promise<"loaded" | "complete" | "failed">;
+  /** Keeps the rows of `range` that have left the screen, even after the emulator drops them. */
+  retainRows(range: RowRange): void;
   /** Frees the rows that are outside the emulator. */
   releaseRows(): void;
 }
@@ -43,13 +45,6 @@ export function createScrollback(emulator: Emulator, fetchHistory?: HistoryFetch
   function retainRow(rowIndex: number, row: Row): void {
     retainedRows.set(rowIndex, row);
     firstRetainedIndex = Math.min(firstRetainedIndex, rowIndex);
-  }
-
-  function getRow(rowIndex: number): Row | undefined {
-    const row = retainedRows.get(rowIndex) ?? emulator.getRow(rowIndex);
-    // A row that has been shown must outlive the emulator's scrollback while output continues.
-    if (row && rowIndex < emulator.getScreenIndex()) retainRow(rowIndex, row);
-    return row;
   }
 
   function listMissingIndexes(range: RowRange): number[] {
@@ -73,7 +68,7 @@ export function createScrollback(emulator: Emulator, fetchHistory?: HistoryFetch
 
   return {
     emulator,
-    getRow,
+    getRow: (rowIndex) => retainedRows.get(rowIndex) ?? emulator.getRow(rowIndex),
     getFirstLoadedIndex,
     getOldestIndex: () => Math.min(oldestServerIndex, getFirstLoadedIndex()),
     isRangeLoaded: (range) => listMissingIndexes(range).length === 0,
@@ -87,6 +82,13 @@ export function createScrollback(emulator: Emulator, fetchHistory?: HistoryFetch
       rows.forEach((row, offset) => retainRow(firstIndex + offset, row));
       if (page.nextCursor === undefined || rows.length === 0) oldestServerIndex = firstIndex;
       return "loaded";
+    },
+    retainRows({ start, end }) {
+      const endIndex = Math.min(end, emulator.getScreenIndex());
+      for (let rowIndex = start; rowIndex < endIndex; rowIndex += 1) {
+        const row = retainedRows.has(rowIndex) ? undefined : emulator.getRow(rowIndex);
+        if (row) retainRow(rowIndex, row);
+      }
     },
     releaseRows() {
       retainedRows.clear();

@@ -1,6 +1,7 @@
 import { type CellPosition, getColumnTexts, type RowReader } from "./row";
 
-const URL_PATTERN = /https?:\/\/[^\s<>"`\u2500-\u259f]+/gi;
+// Format characters end a URL, because one that reverses the text could disguise its host.
+const URL_PATTERN = /https?:\/\/[\w[][^\s<>"`\u2500-\u259f\p{Cf}]*/giu;
 const WORD_PATTERN = /[^\s()[\]{}<>'"`,;|\u2500-\u259f]+/g;
 const TRAILING_PUNCTUATION = ".,;:!?'*";
 const OPENING_BRACKETS: Record<string, string> = { ")": "(", "]": "[", "}": "{" };

@@ -62,9 +62,13 @@ export function createViewport(initialScrollback: Scrollback, initialFontSize: n
     return Math.max(shown.getOldestIndex(), shown.getFirstLoadedIndex() - UNLOADED_ROW_ALLOWANCE);
   }
 
+  function getVisibleRange(): RowRange {
+    return { start: Math.floor(top), end: Math.ceil(top + size.height / cell.height) };
+  }
+
   function update(): void {
     if (isScrolled) {
-      top = Math.min(Math.max(top, getMinimumTop()), getBottomTop());
+      top = Math.min(Math.max(top, shown.getOldestIndex()), getBottomTop());
       isScrolled = top < getBottomTop();
     }
     if (!isScrolled && !isPinned) {
@@ -72,6 +76,7 @@ export function createViewport(initialScrollback: Scrollback, initialFontSize: n
       shown = live;
       top = getBottomTop();
     }
+    shown.retainRows(getVisibleRange());
     const gridWidth = shown.emulator.size.columnCount * cell.width + 2 * HORIZONTAL_PADDING;
     left = clamp(left, 0, gridWidth - size.width);
     changes.emit();
@@ -83,10 +88,7 @@ export function createViewport(initialScrollback: Scrollback, initialFontSize: n
     getLiveScrollback: () => live,
     getSize: () => size,
     getFontSize: () => fontSize,
-    getVisibleRange: () => ({
-      start: Math.floor(top),
-      end: Math.ceil(top + size.height / cell.height),
-    }),
+    getVisibleRange,
     getScrollRatio: () => (top - getMinimumTop()) / Math.max(1, getBottomTop() - getMinimumTop()),
     isScrolled: () => isScrolled,
     getCellAt({ x, y }) {
@@ -122,7 +124,7 @@ export function createViewport(initialScrollback: Scrollback, initialFontSize: n
     scrollBy({ x, y }) {
       const previous = { top, left };
       left += x;
-      top += y / cell.height;
+      top = Math.max(top + y / cell.height, Math.min(top, getMinimumTop()));
       if (y !== 0) isScrolled = true;
       update();
       return top !== previous.top || left !== previous.left;
