@@ -1,0 +1,104 @@
+import { createControlParser, type ControlMessage } from "./control-parser";
+import type { TmuxCli, TmuxCommand } from "./tmux-cli";
+
+export interface ControlListener {
+  onOutput(paneId: string, data: Uint8Array): void;
+  onNotification(name: string, fields: string[]): void;
+  /** Called if tmux ends an attached client. It is not called after `close`. */
+  onExit(): void;
+}
+
+export interface ControlClient {
+  /**
+   * Runs `commands` without interleaved pane output, and resolves to the lines of each reply.
+   * `onReplies` receives them synchronously, before any later output reaches the listener.
+   */
+  run(commands: TmuxCommand[], onReplies?: (replies: string[][]) => void): Promise<string[][]>;
+  close(): void;
+}
+
+interface PendingRequest {
+  commandCount: number;
+  replies: string[][];
+  onReplies?: (replies: string[][]) => void;
+  resolve(replies: string[][]): void;
+  reject(error: unknown): void;
+}
+
+/** tmux drops a pane's output and sends `%pause` when the client is this far behind. */
+const PAUSE_AFTER_SECONDS = 1;
+
+/** Attaches a control-mode client that does not affect any window's size until it sets one. */
+export function attachControlClient(
+  tmux: TmuxCli,
+  tmuxSessionId: string,
+  listener: ControlListener,
+): Promise<ControlClient> {
+  const flags = `pause-after=${PAUSE_AFTER_SECONDS}`;
+  const child = tmux.spawnClient(["-C", "attach-session", "-E", "-f", flags, "-t", tmuxSessionId]);
+  const requests: PendingRequest[] = [];
+  let state: "attaching" | "attached" | "closed" = "attaching";
+
+  const client: ControlClient = {
+    run: (commands, onReplies) =>
+      new Promise((resolve, reject) => {
+        if (state === "closed") throw new Error("the tmux control client has exited");
+        const line = commands.map(formatCommand).join(" ; ");
+        requests.push({ commandCount: commands.length, replies: [], onReplies, resolve, reject });
+        child.stdin.write(`${line}\n`);
+      }),
+    close() {
+      state = "closed";
+      // tmux detaches the client at end of input, once its remaining output has been read.
+      child.stdin.end();
+    },
+  };
+
+  function handleReply(isError: boolean, lines: string[]): void {
+    const request = requests[0];
+    if (!request) return;
+    request.replies.push(lines);
+    // An error cancels the remaining commands of its line, so they have no reply.
+    if (!isError && request.replies.length < request.commandCount) return;
+    requests.shift();
+    try {
+      if (isError) throw new Error(`tmux: ${lines.join(" ")}`);
+      request.onReplies?.(request.replies);
+      request.resolve(request.replies);
+    } catch (error) {
+      request.reject(error);
+    }
+  }
+
+  return new Promise((resolve, reject) => {
+    function handleMessage(message: ControlMessage): void {
+      if (message.type === "reply") return handleReply(message.isError, message.lines);
+      if (state === "closed") return;
+      if (message.type === "output") return listener.onOutput(message.paneId, message.data);
+      if (state === "attached") return listener.onNotification(message.name, message.fields);
+      // A command that arrives before this notification runs without a session.
+      if (message.name !== "%session-changed") return;
+      state = "attached";
+      resolve(client);
+    }
+
+    child.stdout.on("data", createControlParser(handleMessage));
+    child.on("error", reject);
+    child.on("close", () => {
+      const wasAttached = state === "attached";
+      state = "closed";
+      const error = new Error(`the tmux control client of session ${tmuxSessionId} has exited`);
+      reject(error);
+      for (const request of requests.splice(0)) request.reject(error);
+      if (wasAttached) listener.onExit();
+    });
+  });
+}
+
+function formatCommand(command: TmuxCommand): string {
+  const unsafeArgument = command.find((argument) => /['\n]/.test(argument));
+  if (unsafeArgument !== undefined) {
+    throw new Error(`a control-mode argument cannot be quoted: ${JSON.stringify(unsafeArgument)}`);
+  }
+  return command.map((argument) => `'${argument}'`).join(" ");
+}

@@ -1,0 +1,93 @@
+import { randomUUID } from "node:crypto";
+
+import { isNoServerError, type TmuxCli, type TmuxCommand } from "./tmux-cli";
+
+export interface Pane {
+  /** The Panehop session id. It includes the server's process id, because a new server reuses pane ids. */
+  sessionId: string;
+  paneId: string;
+  tmuxSessionId: string;
+  title: string;
+  directory: string;
+  activityTimeMs: number;
+  isDead: boolean;
+  /** The value of the `agent` pane option, or "" if it is not set. */
+  agentOption: string;
+}
+
+export const SESSION_ID_FORMAT = "#{pid}-#{s/%//:pane_id}";
+
+const FORMATS = {
+  sessionId: SESSION_ID_FORMAT,
+  paneId: "#{pane_id}",
+  tmuxSessionId: "#{session_id}",
+  directory:
+    "#{?pane_current_path,#{pane_current_path},#{?pane_start_path,#{pane_start_path},#{session_path}}}",
+  activitySeconds: "#{window_activity}",
+  dead: "#{pane_dead}",
+  customTitle: "#{@panehop-title}",
+  agentOption: "#{@panehop-agent}",
+  // tmux's defaults say nothing about a pane: a window is named by its command, a pane by the host.
+  windowName: "#{?automatic-rename,,#{window_name}}",
+  paneTitle: "#{?#{==:#{pane_title},#{host}},,#{pane_title}}",
+  command: "#{pane_current_command}",
+  target: "#{session_name}:#{window_index}#{?#{==:#{window_panes},1},,.#{pane_index}}",
+};
+
+type PaneFields = Record<keyof typeof FORMATS, string>;
+
+/** Resolves to an empty list if the tmux server is not running. */
+export async function listPanes(tmux: TmuxCli): Promise<Pane[]> {
+  // Names and paths can hold any character, so the separator is one that they cannot predict.
+  const separator = randomUUID();
+  const format = Object.values(FORMATS).join(separator) + separator + separator.toUpperCase();
+  const output = await tmux.run([["list-panes", "-a", "-F", format]]).catch((error: unknown) => {
+    if (isNoServerError(error)) return "";
+    throw error;
+  });
+
+  const panes = new Map<string, Pane>();
+  for (const record of output.split(`${separator.toUpperCase()}\n`).slice(0, -1)) {
+    const values = record.split(separator);
+    const entries = Object.keys(FORMATS).map((key, index) => [key, values[index]]);
+    const pane = createPane(Object.fromEntries(entries) as PaneFields);
+    // A window that is linked into several tmux sessions is listed once for each.
+    if (!panes.has(pane.sessionId)) panes.set(pane.sessionId, pane);
+  }
+  return Array.from(panes.values());
+}
+
+/** Stores `value` with the pane, so that it outlives this process. Encoding keeps it inert. */
+export function getSetOptionCommand(
+  paneId: string,
+  name: "title" | "agent",
+  value: string,
+): TmuxCommand {
+  return [
+    "set-option",
+    "-p",
+    "-t",
+    paneId,
+    `@panehop-${name}`,
+    Buffer.from(value).toString("base64"),
+  ];
+}
+
+function createPane(fields: PaneFields): Pane {
+  const { sessionId, paneId, tmuxSessionId, directory } = fields;
+  const name = fields.windowName || fields.paneTitle || fields.command;
+  return {
+    sessionId,
+    paneId,
+    tmuxSessionId,
+    title: decodeOption(fields.customTitle) || `${name} · ${fields.target}`,
+    directory,
+    activityTimeMs: Number(fields.activitySeconds) * 1000,
+    isDead: fields.dead === "1",
+    agentOption: decodeOption(fields.agentOption),
+  };
+}
+
+function decodeOption(value: string): string {
+  return Buffer.from(value, "base64").toString();
+}

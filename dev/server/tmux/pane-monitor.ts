@@ -1,0 +1,110 @@
+import { createEmitter, type Emitter } from "@/lib/emitter";
+import type { SessionRegistry } from "@/lib/host/session-registry";
+import { createTaskQueue } from "@/lib/host/task-queue";
+import { ApiError } from "@/lib/protocol/api-error";
+
+import { listPanes, type Pane } from "./pane-list";
+import { findProjectDirectory, getProjectId, getProjectName } from "./project-directory";
+import type { TmuxCli } from "./tmux-cli";
+
+/** Mirrors tmux's panes into the registry as sessions, grouped into projects. */
+export interface PaneMonitor {
+  /** Resolves once the registry reflects the state of tmux at the time of the call. */
+  refresh(): Promise<Pane[]>;
+  /** Refreshes first, so that the pane id cannot belong to a newer tmux server. */
+  getPane(sessionId: string): Promise<Pane>;
+  getProjectDirectory(projectId: string): string;
+  /** Calls the listener after each refresh. */
+  subscribe: Emitter<Pane[]>["subscribe"];
+  close(): Promise<void>;
+}
+
+export interface PaneMonitorOptions {
+  tmux: TmuxCli;
+  registry: SessionRegistry;
+  /** Projects that are listed even if they have no pane. */
+  configuredDirectories: string[];
+  /** The project that is listed when there is no other, so that a session can be created. */
+  defaultDirectory: string;
+  reportError(error: unknown): void;
+}
+
+/** tmux sends no notification when a pane's directory or command changes, so panes are polled. */
+const POLL_INTERVAL_MS = 500;
+
+export function createPaneMonitor(options: PaneMonitorOptions): PaneMonitor {
+  const { tmux, registry, configuredDirectories } = options;
+  const enqueue = createTaskQueue();
+  const refreshes = createEmitter<Pane[]>();
+  let directoryByProjectId = new Map<string, string>();
+  let pollTimer = setTimeout(poll, POLL_INTERVAL_MS);
+  let isClosed = false;
+
+  function poll(): void {
+    refresh()
+      .catch(options.reportError)
+      .finally(() => {
+        if (!isClosed) pollTimer = setTimeout(poll, POLL_INTERVAL_MS);
+      });
+  }
+
+  function refresh(): Promise<Pane[]> {
+    return enqueue(async () => {
+      const panes = await listPanes(tmux);
+      updateRegistry(panes);
+      refreshes.emit(panes);
+      return panes;
+    });
+  }
+
+  function updateRegistry(panes: Pane[]): void {
+    const getDirectory = (directory: string): string =>
+      findProjectDirectory(directory, configuredDirectories);
+    const directoryByPane = new Map(panes.map((pane) => [pane, getDirectory(pane.directory)]));
+    const directories = [...new Set([...configuredDirectories, ...directoryByPane.values()])];
+    if (directories.length === 0) directories.push(getDirectory(options.defaultDirectory));
+    directoryByProjectId = new Map(directories.map((path) => [getProjectId(path), path]));
+
+    for (const [id, directory] of directoryByProjectId) {
+      registry.setProject({ id, name: getProjectName(directory, directories) });
+    }
+    for (const [pane, directory] of directoryByPane) updateSession(pane, getProjectId(directory));
+
+    const sessionIds = new Set(panes.map((pane) => pane.sessionId));
+    const { projects, sessions } = registry.getProjectList();
+    for (const { id } of sessions) if (!sessionIds.has(id)) registry.removeSession(id);
+    for (const { id } of projects) if (!directoryByProjectId.has(id)) registry.removeProject(id);
+  }
+
+  function updateSession({ sessionId: id, title, activityTimeMs }: Pane, projectId: string): void {
+    if (registry.findSession(id)) {
+      registry.updateSession(id, { projectId, title });
+      registry.recordActivity(id, activityTimeMs);
+    } else {
+      const lastActivityAt = new Date(activityTimeMs).toISOString();
+      registry.addSession({ id, projectId, kind: "terminal", title, lastActivityAt });
+    }
+  }
+
+  return {
+    refresh,
+    async getPane(sessionId) {
+      const pane = (await refresh()).find((candidate) => candidate.sessionId === sessionId);
+      if (!pane) throw new ApiError("notFound", `session "${sessionId}" does not exist`);
+      return pane;
+    },
+    getProjectDirectory(projectId) {
+      const directory = directoryByProjectId.get(projectId);
+      if (directory === undefined) {
+        throw new ApiError("notFound", `project "${projectId}" does not exist`);
+      }
+      return directory;
+    },
+    subscribe: refreshes.subscribe,
+    async close() {
+      isClosed = true;
+      clearTimeout(pollTimer);
+      await enqueue(async () => {});
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { spawn, type ChildProcessWithoutNullStreams } from "node:child_process";
+import { once } from "node:events";
+import { text } from "node:stream/consumers";
+
+/**
+ * A tmux command as an argument vector. tmux expands formats and a trailing `;` in arguments, so
+ * text from a client travels on standard input or encoded, never as an argument.
+ */
+export type TmuxCommand = string[];
+
+export interface RunOptions {
+  input?: string;
+  /** The working directory of the tmux client, which a new session inherits. */
+  directory?: string;
+}
+
+export interface TmuxCli {
+  /** Runs `commands` without interleaved pane output, and resolves to what they print. */
+  run(commands: TmuxCommand[], options?: RunOptions): Promise<string>;
+  spawnClient(clientArguments: string[]): ChildProcessWithoutNullStreams;
+}
+
+const NO_SERVER_PATTERN =
+  /no server running|No such file or directory|Connection refused|server exited|no current target/;
+
+export function createTmuxCli(socketPath: string | undefined): TmuxCli {
+  // -u stops tmux from replacing non-ASCII characters when the locale is not UTF-8.
+  const globalArguments = socketPath === undefined ? ["-u"] : ["-u", "-S", socketPath];
+  const env = getClientEnvironment();
+
+  function spawnClient(clientArguments: string[], cwd?: string): ChildProcessWithoutNullStreams {
+    const child = spawn("tmux", [...globalArguments, ...clientArguments], { env, cwd });
+    // A write fails only if the client has exited, which its "close" event reports.
+    child.stdin.on("error", () => {});
+    return child;
+  }
+
+  return {
+    spawnClient,
+    async run(commands, { input, directory } = {}) {
+      const commandArguments = commands.flatMap((command) => [";", ...command]).slice(1);
+      const child = spawnClient(commandArguments, directory);
+      child.stdin.end(input);
+      const [output, errorOutput, [exitCode]] = await Promise.all([
+        text(child.stdout),
+        text(child.stderr),
+        once(child, "close"),
+      ]);
+      if (exitCode !== 0) throw new Error(`tmux ${commands[0]?.[0]}: ${errorOutput.trim()}`);
+      return output;
+    },
+  };
+}
+
+/** True if a command failed because the tmux server is not running or has no session. */
+export function isNoServerError(error: unknown): boolean {
+  return error instanceof Error && NO_SERVER_PATTERN.test(error.message);
+}
+
+/** A tmux server that a client starts passes the client's environment to every shell. */
+function getClientEnvironment(): NodeJS.ProcessEnv {
+  const env = { ...process.env };
+  for (const name of Object.keys(env)) {
+    if (/^(PANEHOP|npm)_/.test(name)) delete env[name];
+  }
+  return env;
+}

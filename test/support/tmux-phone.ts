@@ -1,0 +1,62 @@
+import { randomUUID } from "node:crypto";
+
+import { Unicode11Addon } from "@xterm/addon-unicode11";
+import { Terminal } from "@xterm/headless";
+
+import type { ServerApi } from "@/lib/protocol/server-api";
+import type { TerminalFrame, TerminalSnapshot } from "@/lib/protocol/terminal";
+
+export type TestPhone = Awaited<ReturnType<typeof attachPhone>>;
+
+/** Attaches to a session as the app does, and renders its frames in a headless xterm.js. */
+export async function attachPhone(
+  api: ServerApi,
+  sessionId: string,
+  { columnCount = 50, rowCount = 20 } = {},
+) {
+  const snapshots: TerminalSnapshot[] = [];
+  let terminal = createTerminal(columnCount, rowCount);
+  let sequence = 0;
+
+  function handleFrame(frame: TerminalFrame) {
+    if (frame.type === "snapshot") {
+      snapshots.push(frame);
+      terminal = createTerminal(frame.columnCount, frame.rowCount);
+    }
+    terminal.write(frame.data);
+  }
+
+  /** Resolves to the emulator once it has parsed every frame so far. */
+  async function getTerminal() {
+    const current = terminal;
+    await new Promise<void>((resolve) => current.write("", resolve));
+    return current;
+  }
+
+  const channel = api.openChannel({ onOpen() {}, onEvent() {}, onClose() {} });
+  const request = { sessionId, inputStreamId: randomUUID(), columnCount, rowCount };
+  const attachment = await channel.attachTerminal(request, handleFrame);
+
+  return {
+    snapshots,
+    getTerminal,
+    /** Resolves to the screen in the format of `capture-pane -p`. */
+    async getScreen() {
+      const { buffer, rows } = await getTerminal();
+      const getRow = (y: number) =>
+        buffer.active.getLine(buffer.active.baseY + y)!.translateToString();
+      return Array.from({ length: rows }, (_, y) => `${getRow(y).trimEnd()}\n`).join("");
+    },
+    type: (data: string) => attachment.sendInput({ sequence: ++sequence, kind: "keys", data }),
+    paste: (data: string) => attachment.sendInput({ sequence: ++sequence, kind: "paste", data }),
+    resize: attachment.resize,
+    detach: attachment.detach,
+  };
+}
+
+export function createTerminal(columnCount: number, rowCount: number) {
+  const terminal = new Terminal({ cols: columnCount, rows: rowCount, allowProposedApi: true });
+  terminal.loadAddon(new Unicode11Addon());
+  terminal.unicode.activeVersion = "11";
+  return terminal;
+}
