@@ -2,6 +2,7 @@ import { createDemoServer } from "@/lib/demo/demo-server";
 
 import { parseOptions, type DevServerOptions } from "./options";
 import { startServer, type RunningServer } from "./server";
+import { createTmuxBackend } from "./tmux/tmux-backend";
 
 export interface DevServer extends RunningServer {
   token: string;
@@ -13,7 +14,7 @@ export async function startDevServer(
   env: Partial<NodeJS.ProcessEnv> = process.env,
 ): Promise<DevServer> {
   const options = parseOptions(argv, env);
-  const backend = createDemoServer();
+  const backend = options.tmux ? await createTmuxBackend(options.tmux) : createDemoServer();
   try {
     const server = await startServer({ ...options, api: backend.api });
     return {
