@@ -1,5 +1,4 @@
 import type { Socket } from "socket.io";
-import type { z } from "zod";
 
 import { ApiError, toServerError } from "@/lib/protocol/api-error";
 import { parseRequest } from "@/lib/protocol/request-parser";
@@ -8,6 +7,7 @@ import type { ServerChannel } from "@/lib/protocol/server-api";
 import { terminalSizeSchema } from "@/lib/protocol/terminal";
 import { attachMessageSchema, inputMessageSchema } from "@/lib/protocol/terminal-messages";
 
+import { handleSocketEvent } from "../socket-handler";
 import { type SocketAttachment, startSocketAttachment } from "./socket-attachment";
 
 const attachmentIdSchema = attachMessageSchema.pick({ attachmentId: true });
@@ -42,29 +42,11 @@ export function registerTerminalHandlers(socket: Socket, channel: ServerChannel)
   socket.on(EVENTS.terminalAttach, attach);
   socket.on(EVENTS.terminalDetach, detach);
   socket.on("disconnect", detach);
-  handleRequest(socket, EVENTS.terminalInput, inputMessageSchema, (message) =>
+  handleSocketEvent(socket, EVENTS.terminalInput, inputMessageSchema, (message) =>
     getAttachment().receiveInput(message),
   );
-  handleRequest(socket, EVENTS.terminalResize, terminalSizeSchema, (size) =>
+  handleSocketEvent(socket, EVENTS.terminalResize, terminalSizeSchema, (size) =>
     getAttachment().resize(size),
   );
   if (socket.handshake.auth.terminal) attach(socket.handshake.auth.terminal);
-}
-
-function handleRequest<Payload>(
-  socket: Socket,
-  event: string,
-  schema: z.ZodType<Payload>,
-  handle: (payload: Payload) => void | Promise<void>,
-): void {
-  socket.on(event, async (payload: unknown, callback: unknown) => {
-    let result = {};
-    try {
-      await handle(parseRequest(schema, payload));
-    } catch (error) {
-      const { code, message } = toServerError(error);
-      result = { error: { code, message } };
-    }
-    if (typeof callback === "function") callback(result);
-  });
 }

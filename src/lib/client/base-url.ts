@@ -12,11 +12,11 @@ const SCHEME_PATTERN = /^([a-z][a-z\d+.-]*):\/\//i;
 const DAMAGED_SCHEME_PATTERN = /^https?(:|;|\/|$)/i;
 /** Zero-width and directional characters, which text copied from chat apps often carries. */
 const INVISIBLE_CHARACTER_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060]/g;
-const HOST_NAME_PATTERN = /^[a-z\d_]([a-z\d_-]*)(\.[a-z\d_][a-z\d_-]*)*$/;
+const HOST_NAME_PATTERN = /^\w[\w-]*(\.\w[\w-]*)*$/;
 
 /**
  * Returns the canonical form of a typed or pasted server address, or a sentence for the user.
- * An address without a scheme gets http:// if its host is private, and https:// otherwise.
+ * An address without a scheme gets https://, or http:// if its host is private.
  */
 export function parseBaseUrl(input: string): BaseUrlResult {
   const text = input.replace(INVISIBLE_CHARACTER_PATTERN, "").trim();
@@ -37,7 +37,7 @@ function findTextError(text: string): string | undefined {
   if (text.length > MAX_ADDRESS_LENGTH) return "This is too long to be an address.";
   if (/\s/.test(text)) return "An address can't contain spaces or line breaks.";
   // Checked before parsing, because Node converts such a host to Punycode and Expo does not.
-  if (/[^ -~]/.test(text.replace(SCHEME_PATTERN, "").split("/")[0] ?? "")) {
+  if (/[^ -~]/.test(getAuthority(text))) {
     return "Use only plain letters in the host name. For an international name, enter its xn-- form.";
   }
   const scheme = SCHEME_PATTERN.exec(text)?.[1];
@@ -64,7 +64,7 @@ function findUrlError(url: URL): string | undefined {
 }
 
 function describeUnparsableAddress(text: string): string {
-  const authority = text.replace(SCHEME_PATTERN, "").split("/")[0] ?? "";
+  const authority = getAuthority(text);
   if (ipaddr.IPv6.isValid(authority)) {
     return "Put an IPv6 address in square brackets, such as http://[fd00::12]:8787.";
   }
@@ -77,10 +77,11 @@ function describeUnparsableAddress(text: string): string {
 
 function addScheme(text: string): string {
   const url = parseUrl(`http://${text}`);
+  if (!url || !isPrivateHost(url)) return `https://${text}`;
   // A mesh name without a port is served by the mesh's own TLS proxy.
-  const isTlsExpected =
-    !url || url.port === "443" || (url.port === "" && getHostName(url).endsWith(".ts.net"));
-  return !isTlsExpected && isPrivateHost(url) ? `http://${text}` : `https://${text}`;
+  const port = /:(\d+)(\/|$)/.exec(text)?.[1];
+  const isTlsExpected = port ? port === "443" : getHostName(url).endsWith(".ts.net");
+  return isTlsExpected ? `https://${text}` : `http://${text}`;
 }
 
 function isPrivateHost(url: URL): boolean {
@@ -105,6 +106,14 @@ function getHostName(url: URL): string {
   return url.hostname.replace(/\.$/, "");
 }
 
+function getAuthority(text: string): string {
+  return text.replace(SCHEME_PATTERN, "").split("/")[0] ?? "";
+}
+
 function parseUrl(text: string): URL | undefined {
-  return URL.canParse(text) ? new URL(text) : undefined;
+  try {
+    return new URL(text);
+  } catch {
+    return undefined;
+  }
 }

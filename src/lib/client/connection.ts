@@ -41,7 +41,7 @@ export interface Connection {
   retryNow(): void;
   /** Call with the initial state, then on every change, including a switch of network. */
   setNetworkAvailable(isAvailable: boolean): void;
-  /** Takes the error of any request, so that a 401 stops the connection. */
+  /** Takes the error of any request, so that a 401 sets `authFailed`, even while stopped. */
   reportError(error: unknown): void;
 }
 
@@ -51,8 +51,8 @@ export interface Connection {
  * | disconnected, authFailed          | start                      | connecting   |
  * | connecting, reconnecting          | the channel opens          | connected    |
  * | connecting, connected             | failure, change of network | reconnecting |
- * | any state except disconnected     | 401                        | authFailed   |
- * | any state                         | stop                       | disconnected |
+ * | any state                         | 401                        | authFailed   |
+ * | any state except authFailed       | stop                       | disconnected |
  */
 export function createConnection(api: ServerApi): Connection {
   const statusEmitter = createEmitter<ConnectionStatus>();
@@ -141,7 +141,7 @@ export function createConnection(api: ServerApi): Connection {
     },
     stop() {
       cancelWork();
-      if (status.state !== "disconnected") setStatus({ state: "disconnected" });
+      if (isStarted()) setStatus({ state: "disconnected" });
     },
     retryNow,
     setNetworkAvailable(isAvailable) {
@@ -155,7 +155,7 @@ export function createConnection(api: ServerApi): Connection {
       connect(status.state === "connecting" ? "connecting" : "reconnecting");
     },
     reportError(error) {
-      if (isStarted() && hasErrorCode(error, "unauthorized")) handleFailure(error);
+      if (hasErrorCode(error, "unauthorized")) handleFailure(error);
     },
   };
 }
