@@ -17,7 +17,7 @@ export interface PageBridge {
 
 export function createPageBridge(postMessage: (message: string) => void): PageBridge {
   const unrenderedFrames = new Map<number, () => void>();
-  /** Undefined once the page is ready. */
+  /** Undefined from the time that the page is ready until the bridge is closed. */
   let heldCommands: PageCommand[] | undefined = [];
   let nextFrameId = 1;
 
@@ -47,6 +47,7 @@ export function createPageBridge(postMessage: (message: string) => void): PageBr
       return event;
     },
     close() {
+      heldCommands = [];
       for (const resolve of unrenderedFrames.values()) resolve();
       unrenderedFrames.clear();
     },
