@@ -1,0 +1,63 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { colors, sizes, spacing } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
+
+import { Button } from "./button";
+import { Card } from "./card";
+import { Icon, type IconSource } from "./icon";
+import { Text } from "./text";
+import type { Tone } from "./tone";
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface BannerProps {
+  tone: Tone;
+  icon: IconSource;
+  title: string;
+  detail: string;
+  action?: Action;
+}
+
+export function Banner({ tone, icon, title, detail, action }: BannerProps): ReactNode {
+  useAnnouncement(`${title}. ${detail}`);
+  return (
+    <Card style={[styles.banner, tone === "neutral" && styles.neutral]} tone={tone}>
+      <Icon color={tone === "neutral" ? "textSecondary" : tone} source={icon} />
+      <View style={styles.message}>
+        <Text variant="heading">{title}</Text>
+        <Text color="textSecondary" variant="caption">
+          {detail}
+        </Text>
+      </View>
+      {action && <Button label={action.label} onPress={action.onPress} variant="plain" />}
+    </Card>
+  );
+}
+
+/** A banner directly below the header, inside the screen margins. */
+export function ScreenBanner(props: BannerProps): ReactNode {
+  return (
+    <View style={styles.screenMargins}>
+      <Banner {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screenMargins: { paddingHorizontal: spacing.lg, paddingBottom: 10 },
+  banner: {
+    minHeight: sizes.row,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+  },
+  neutral: { backgroundColor: colors.selected },
+  message: { flex: 1, paddingVertical: spacing.sm, paddingLeft: 10, paddingRight: spacing.xs },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+
+import { Button } from "./button";
+import { ButtonRow } from "./button-row";
+import { playConfirmationHaptic } from "./haptics";
+import { Sheet } from "./sheet";
+import { Text } from "./text";
+
+interface ConfirmationSheetProps {
+  title: string;
+  detail: string;
+  confirmLabel: string;
+  isLoading?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Asks before a destructive action. */
+export function ConfirmationSheet({
+  title,
+  detail,
+  confirmLabel,
+  isLoading,
+  onConfirm,
+  onCancel,
+}: ConfirmationSheetProps): ReactNode {
+  function handleConfirm(): void {
+    playConfirmationHaptic();
+    onConfirm();
+  }
+
+  return (
+    <Sheet onClose={onCancel} title={title}>
+      <Text color="textSecondary">{detail}</Text>
+      <ButtonRow>
+        <Button label="Cancel" onPress={onCancel} variant="secondary" />
+        <Button
+          isLoading={isLoading}
+          label={confirmLabel}
+          onPress={handleConfirm}
+          variant="danger"
+        />
+      </ButtonRow>
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import { router } from "expo-router";
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { sizes, spacing } from "@/constants/theme";
+
+import { IconButton } from "./icon-button";
+import { Text } from "./text";
+
+interface HeaderProps {
+  title: string;
+  /** A string is shown as monospace metadata. */
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function Header({ title, subtitle, leading, trailing }: HeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        <View style={styles.actions}>{leading}</View>
+      </View>
+      <View style={styles.titles}>
+        <Text
+          maxFontSizeMultiplier={1.5}
+          numberOfLines={1}
+          role="heading"
+          style={styles.title}
+          variant="title"
+        >
+          {title}
+        </Text>
+        {typeof subtitle === "string" ? <HeaderSubtitle text={subtitle} /> : subtitle}
+      </View>
+      <View style={[styles.side, styles.trailingSide]}>
+        <View style={styles.actions}>{trailing}</View>
+      </View>
+    </View>
+  );
+}
+
+export function HeaderSubtitle({ text }: { text: string }): ReactNode {
+  return (
+    <Text
+      color="textSecondary"
+      maxFontSizeMultiplier={1.5}
+      numberOfLines={1}
+      style={styles.title}
+      variant="metadata"
+    >
+      {text}
+    </Text>
+  );
+}
+
+export function BackButton(): ReactNode {
+  return <IconButton icon={ArrowLeft} label="Back" onPress={() => router.back()} />;
+}
+
+export function CloseButton(): ReactNode {
+  return <IconButton icon={X} label="Close" onPress={() => router.back()} />;
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 64,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg - (sizes.touchTarget - sizes.roundButton) / 2,
+    paddingVertical: spacing.xs,
+  },
+  side: { flexGrow: 1, flexDirection: "row" },
+  trailingSide: { justifyContent: "flex-end" },
+  actions: { minWidth: sizes.touchTarget, flexDirection: "row", gap: spacing.xs },
+  titles: { flexShrink: 1, alignItems: "center", gap: spacing.xxs },
+  title: { maxWidth: "100%", flexShrink: 1 },
+});

@@ -1,0 +1,29 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
+import { useState, type ReactNode } from "react";
+
+import { ConfirmationSheet } from "./confirmation-sheet";
+
+interface LeaveGuardProps {
+  isEnabled: boolean;
+  title: string;
+  detail: string;
+}
+
+/** Asks before the screen is left by any means: a button, a swipe or Android's back action. */
+export function LeaveGuard({ isEnabled, title, detail }: LeaveGuardProps): ReactNode {
+  const navigation = useNavigation();
+  const [pendingAction, setPendingAction] = useState<NavigationAction>();
+  usePreventRemove(isEnabled, ({ data }) => setPendingAction(data.action));
+
+  if (!pendingAction) return null;
+  return (
+    <ConfirmationSheet
+      confirmLabel="Discard"
+      detail={detail}
+      onCancel={() => setPendingAction(undefined)}
+      onConfirm={() => navigation.dispatch(pendingAction)}
+      title={title}
+    />
+  );
+}

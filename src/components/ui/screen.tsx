@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+
+import { colors, sizes } from "@/constants/theme";
+
+import { DemoRibbon } from "./demo-ribbon";
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Lifts the maximum content width. */
+  isFullWidth?: boolean;
+}
+
+/** Applies the top and side insets. The bottom inset belongs to the screen's lowest element. */
+export function Screen({ children, isFullWidth = false }: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.screen(insets.top, insets.left, insets.right)}>
+      <DemoRibbon />
+      <View style={[styles.content, !isFullWidth && styles.limitedWidth]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: (paddingTop: number, paddingLeft: number, paddingRight: number) => ({
+    flex: 1,
+    paddingTop,
+    paddingLeft,
+    paddingRight,
+    backgroundColor: colors.background,
+  }),
+  content: { flex: 1, width: "100%", alignSelf: "center" },
+  limitedWidth: { maxWidth: sizes.maxContentWidth },
+});
