@@ -1,0 +1,105 @@
+import { useSelector } from "@legendapp/state/react";
+import FolderOpen from "lucide-react-native/icons/folder-open";
+import SearchX from "lucide-react-native/icons/search-x";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { SessionMenu } from "@/components/session/SessionMenu";
+import { EmptyState } from "@/components/ui/empty-state";
+import { List } from "@/components/ui/list";
+import { Section } from "@/components/ui/section";
+import { sizes, spacing } from "@/constants/theme";
+import { useServer } from "@/hooks/use-server";
+import { filterGroups, type ProjectGroup } from "@/lib/project-index";
+
+import { CardSegment } from "./CardSegment";
+import { createProjectRows, type ProjectListRow } from "./project-rows";
+import { ProjectRow } from "./ProjectRow";
+import { SessionRow } from "./SessionRow";
+import { WaitingSection } from "./WaitingSection";
+
+export function ProjectList({
+  groups,
+  query,
+}: {
+  groups: ProjectGroup[];
+  query: string;
+}): ReactNode {
+  const { connection, projects } = useServer();
+  const collapsedProjectIds = useSelector(projects.collapsedProjectIds$.get);
+  const [menuSessionId, setMenuSessionId] = useState<string>();
+  const menuSession = useSelector(
+    () => menuSessionId && projects.index$.get()?.sessions.get(menuSessionId),
+  );
+  const isSearching = query.trim() !== "";
+  const rows = isSearching
+    ? createProjectRows(filterGroups(groups, query), [])
+    : createProjectRows(groups, collapsedProjectIds);
+
+  function refresh(): Promise<void> {
+    connection.retryNow();
+    return projects.refresh();
+  }
+
+  function renderRow({ item }: { item: ProjectListRow }): ReactNode {
+    return (
+      <CardSegment isFirst={item.type === "project"} isLast={item.isLast}>
+        {item.type === "project" ? (
+          <ProjectRow isExpanded={item.isExpanded} projectId={item.projectId} />
+        ) : (
+          <SessionRow onOpenMenu={setMenuSessionId} sessionId={item.sessionId} />
+        )}
+      </CardSegment>
+    );
+  }
+
+  if (groups.length === 0) {
+    return (
+      <EmptyState
+        action={{ label: "Refresh", onPress: refresh }}
+        detail="Start a session there and it will appear here."
+        icon={FolderOpen}
+        title="No projects on this server yet."
+      />
+    );
+  }
+  if (rows.length === 0) {
+    return (
+      <EmptyState
+        detail="Try another project name or session title."
+        icon={SearchX}
+        title="No matches"
+      />
+    );
+  }
+  return (
+    <>
+      <List
+        data={rows}
+        estimatedItemSize={sizes.row}
+        getItemType={(row) => row.type}
+        keyExtractor={(row) => row.key}
+        ListHeaderComponent={isSearching ? undefined : ListHeader}
+        onRefresh={refresh}
+        renderItem={renderRow}
+      />
+      {menuSession && (
+        <SessionMenu onClose={() => setMenuSessionId(undefined)} session={menuSession} />
+      )}
+    </>
+  );
+}
+
+function ListHeader(): ReactNode {
+  return (
+    <View style={styles.header}>
+      <WaitingSection />
+      <Section label="Projects" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.lg, paddingBottom: spacing.sm },
+});

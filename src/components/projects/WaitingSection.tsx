@@ -1,0 +1,101 @@
+import { useSelector } from "@legendapp/state/react";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Button } from "@/components/ui/button";
+import { RowCard } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Section } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { spacing } from "@/constants/theme";
+import { useNow } from "@/hooks/use-now";
+import { useOpenSession } from "@/hooks/use-open-session";
+import { useServer } from "@/hooks/use-server";
+import { useStores } from "@/hooks/use-stores";
+import { formatElapsedTime } from "@/lib/format";
+import { getWaitingSessions, type WaitingSession } from "@/state/waiting-sessions";
+
+/** The rows are not virtualised, so they are revealed a page at a time. */
+const PAGE_SIZE = 4;
+
+/** The sessions of all profiles that need input. It renders nothing if there is none. */
+export function WaitingSection(): ReactNode {
+  const { servers } = useStores();
+  const waitingSessions = useSelector(() => getWaitingSessions(servers));
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  if (waitingSessions.length === 0) return null;
+
+  const hiddenCount = waitingSessions.length - visibleCount;
+  return (
+    <Section label="Needs you">
+      <RowCard tone="warning">
+        {waitingSessions.slice(0, visibleCount).map(({ profileId, session }) => (
+          <WaitingRow key={`${profileId}:${session.id}`} profileId={profileId} session={session} />
+        ))}
+        {hiddenCount > 0 && (
+          <Button
+            label={`Show more (${hiddenCount})`}
+            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE * 3)}
+            variant="plainMuted"
+          />
+        )}
+      </RowCard>
+    </Section>
+  );
+}
+
+function WaitingRow({ profileId, session }: WaitingSession): ReactNode {
+  const { profiles } = useStores();
+  const isActiveServer = useServer().profileId === profileId;
+  const serverName = useSelector(() => profiles.getProfile(profileId)?.name);
+  const openSession = useOpenSession();
+  const waitTime = formatElapsedTime(session.statusChangedAt, useNow());
+
+  const { question = "Waiting for your reply", detail } = session.inputRequest ?? {};
+  const summary = [
+    isActiveServer ? undefined : serverName,
+    detail ? `${question} ${detail}` : question,
+  ]
+    .filter(Boolean)
+    .join(" · ");
+
+  return (
+    <Touchable
+      aria-label={`Needs you: ${session.title}, ${summary}, ${waitTime}`}
+      feedback="fill"
+      onPress={() => openSession(profileId, session)}
+      style={styles.row}
+    >
+      <View style={styles.lines}>
+        <View style={styles.titleLine}>
+          <Text numberOfLines={1} style={styles.title} variant="heading">
+            {session.title}
+          </Text>
+          <Text color="warning" variant="metadata">
+            {waitTime}
+          </Text>
+        </View>
+        <Text color="textSecondary" numberOfLines={1} variant="caption">
+          {summary}
+        </Text>
+      </View>
+      <Icon color="textSecondary" source={ChevronRight} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
+  lines: { flex: 1 },
+  titleLine: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  title: { flex: 1 },
+});

@@ -1,0 +1,55 @@
+import { useSelector } from "@legendapp/state/react";
+import KeyRound from "lucide-react-native/icons/key-round";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import type { ReactNode } from "react";
+
+import { EmptyState, ErrorState } from "@/components/ui/empty-state";
+import { Skeleton } from "@/components/ui/skeleton";
+import { useServer } from "@/hooks/use-server";
+import { describeError } from "@/lib/client/error-description";
+import type { Refresher } from "@/state/refresher";
+
+import { openServerEditor } from "./server-editor-route";
+
+const NO_NETWORK_DESCRIPTION = {
+  title: "Offline",
+  detail: "This will load when you're back online.",
+};
+
+/** Fills a screen that has no cached data yet: loading, offline, token rejected or failed. */
+export function FirstLoadState({
+  refresher,
+}: {
+  refresher: Pick<Refresher, "error$" | "refresh">;
+}): ReactNode {
+  const { profileId, connection, status$ } = useServer();
+  const { state, error } = useSelector(status$.get);
+  const refreshError = useSelector(refresher.error$.get);
+
+  if (state === "authFailed") {
+    return (
+      <EmptyState
+        action={{ label: "Enter token", onPress: () => openServerEditor(profileId) }}
+        detail="Enter a new one to reconnect."
+        icon={KeyRound}
+        iconColor="danger"
+        title="Token rejected"
+      />
+    );
+  }
+  if (state === "connected") {
+    return refreshError ? (
+      <ErrorState error={refreshError} onRetry={refresher.refresh} />
+    ) : (
+      <Skeleton />
+    );
+  }
+  if (state === "connecting" && !error) return <Skeleton />;
+  return (
+    <EmptyState
+      {...(error ? describeError(error) : NO_NETWORK_DESCRIPTION)}
+      action={{ label: "Retry", onPress: connection.retryNow }}
+      icon={WifiOff}
+    />
+  );
+}

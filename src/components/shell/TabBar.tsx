@@ -1,0 +1,93 @@
+import { useSelector } from "@legendapp/state/react";
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import Folder from "lucide-react-native/icons/folder";
+import Gauge from "lucide-react-native/icons/gauge";
+import Server from "lucide-react-native/icons/server";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { colors, radius, sizes, spacing } from "@/constants/theme";
+import { useStores } from "@/hooks/use-stores";
+import { getWaitingSessions } from "@/state/waiting-sessions";
+
+const TABS = [
+  { routeName: "index", label: "Projects", icon: Folder },
+  { routeName: "usage", label: "Usage", icon: Gauge },
+  { routeName: "servers", label: "Servers", icon: Server },
+];
+
+const MAX_BADGE_COUNT = 99;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { servers } = useStores();
+  const waitingCount = useSelector(() => getWaitingSessions(servers).length);
+
+  return (
+    <View style={styles.bar(insets.bottom)}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ routeName, label, icon }) => {
+          const isSelected = state.routes[state.index]?.name === routeName;
+          const color = isSelected ? "text" : "textSecondary";
+          const badgeCount = routeName === "index" ? waitingCount : 0;
+          return (
+            <Touchable
+              aria-label={badgeCount > 0 ? `${label}, ${badgeCount} waiting` : label}
+              aria-selected={isSelected}
+              key={routeName}
+              onPress={() => navigation.navigate(routeName)}
+              role="tab"
+              style={styles.tab}
+            >
+              <View>
+                <Icon color={color} size={22} source={icon} />
+                {badgeCount > 0 && (
+                  <View style={styles.badge}>
+                    <Text
+                      allowFontScaling={false}
+                      color="textInverse"
+                      numberOfLines={1}
+                      style={styles.label}
+                      variant="heading"
+                    >
+                      {Math.min(badgeCount, MAX_BADGE_COUNT)}
+                    </Text>
+                  </View>
+                )}
+              </View>
+              <Text color={color} maxFontSizeMultiplier={1.3} style={styles.label} variant="badge">
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: (bottomInset: number) => ({
+    alignItems: "center",
+    paddingBottom: Math.max(bottomInset - spacing.sm, 0),
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.background,
+  }),
+  tabs: { width: "100%", maxWidth: sizes.maxContentWidth, flexDirection: "row" },
+  tab: { flex: 1, minHeight: 54, alignItems: "center", justifyContent: "center", gap: spacing.xxs },
+  label: { fontSize: 11, lineHeight: 16 },
+  badge: {
+    position: "absolute",
+    top: -4,
+    right: -11,
+    minWidth: 17,
+    alignItems: "center",
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.full,
+    backgroundColor: colors.warning,
+  },
+});
