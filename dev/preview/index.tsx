@@ -1,0 +1,23 @@
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+
+import { AppRoot } from "@/app-root";
+import { colors } from "@/constants/theme";
+import { createRuntime } from "@/state/runtime";
+
+import { PhoneFrame } from "./PhoneFrame";
+import { createPreviewAdapters } from "./preview-adapters";
+
+document.documentElement.style.background = colors.background;
+document.documentElement.style.colorScheme = "dark";
+
+// The frame loads this page again in an iframe, whose window then has a phone's size.
+const isDesktopWindow =
+  window === window.top && matchMedia("(min-width: 760px) and (pointer: fine)").matches;
+
+if (isDesktopWindow) {
+  registerRootComponent(PhoneFrame);
+} else {
+  const runtime = createRuntime(createPreviewAdapters());
+  registerRootComponent(() => <AppRoot runtime={runtime} />);
+}

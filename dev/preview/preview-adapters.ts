@@ -1,0 +1,42 @@
+import { TextInput } from "react-native";
+
+import type { Adapters } from "@/adapters/adapters";
+import { phoneClipboard, phoneLifecycle, phoneLinks } from "@/adapters/phone/phone-system";
+import type { NetworkMonitor } from "@/adapters/system";
+
+import { createFakeBackgroundRunner } from "../../test/fakes/fake-background-runner";
+import { createFakeDictation } from "../../test/fakes/fake-dictation";
+import { createPreviewNotifier } from "./preview-notifier";
+import { previewKeychain, previewStorage } from "./preview-storage";
+import { PreviewTerminalWebView } from "./preview-terminal-web-view";
+
+const previewNetwork: NetworkMonitor = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    addEventListener("online", () => listener(true), { signal: controller.signal });
+    addEventListener("offline", () => listener(false), { signal: controller.signal });
+    return () => controller.abort();
+  },
+};
+
+/** The clipboard, the lifecycle and opening a URL work in a browser as they are. The rest are stand-ins. */
+export function createPreviewAdapters(): Adapters {
+  return {
+    backgroundRunner: createFakeBackgroundRunner(),
+    clipboard: phoneClipboard,
+    createUuid: () => crypto.randomUUID(),
+    dictation: { device: createFakeDictation(), server: createFakeDictation() },
+    fetch: (input, init) => fetch(input, init),
+    keychain: previewKeychain,
+    lifecycle: phoneLifecycle,
+    links: {
+      ...phoneLinks,
+      openSystemSettings: async () => alert("On a phone, this opens the system settings."),
+    },
+    network: previewNetwork,
+    notifier: createPreviewNotifier(),
+    storage: previewStorage,
+    SheetTextInput: TextInput,
+    TerminalWebView: PreviewTerminalWebView,
+  };
+}

@@ -1,0 +1,1 @@
+export { createFakeNotifier as createPreviewNotifier } from "../../test/fakes/fake-notifier";
