@@ -30,7 +30,12 @@ export interface RunningServer {
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { api, token, host = DEFAULT_HOST, port = DEFAULT_PORT } = options;
   const app = createHttpApp(api, token);
-  const httpServer = createServer(getRequestListener(app.fetch, { overrideGlobalObjects: false }));
+  const httpServer = createServer(
+    // The override would replace Request and Response for the whole process, clients included.
+    getRequestListener((request) => app.fetch(toNativeRequest(request)), {
+      overrideGlobalObjects: false,
+    }),
+  );
   const io = createSocketServer(httpServer, api, token);
 
   // A closing handshake never completes with a client that has vanished, so close destroys these.
@@ -51,4 +56,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       await closed;
     },
   };
+}
+
+/** Hono's body limit copies a request that has no Content-Length, which needs a native instance. */
+function toNativeRequest({ url, method, headers, body }: Request): Request {
+  const init = { method, headers, body, duplex: "half" };
+  return new Request(url, init);
 }
