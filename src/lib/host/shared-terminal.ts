@@ -38,6 +38,7 @@ export function createSharedTerminal(
   let backendTerminal: BackendTerminal | undefined;
   let screenSize: TerminalSize | undefined;
   let sizeOwnerId: string | undefined;
+  let isSnapshotScheduled = false;
   let isClosed = false;
 
   const listener: TerminalListener = {
@@ -45,12 +46,14 @@ export function createSharedTerminal(
       log.append(data);
       const frame = { type: "output", offset: log.getEndOffset(), data } as const;
       for (const viewer of getViewers("live")) viewer.onFrame(frame);
+      // Retries a capture that failed, which would otherwise leave its viewers frozen.
+      scheduleSnapshot();
     },
     onInvalidate() {
       log.clear();
       screenSize = undefined;
       for (const viewer of getViewers("live")) viewer.state = "stale";
-      runInBackground(sendSnapshot);
+      scheduleSnapshot();
     },
   };
 
@@ -72,6 +75,15 @@ export function createSharedTerminal(
     }).catch((error: unknown) => {
       // An operation that was running when its session ended is expected to fail.
       if (!isClosed) reportError(error);
+    });
+  }
+
+  function scheduleSnapshot(): void {
+    if (isSnapshotScheduled || getViewers("stale").length === 0) return;
+    isSnapshotScheduled = true;
+    runInBackground((terminal) => {
+      isSnapshotScheduled = false;
+      return sendSnapshot(terminal);
     });
   }
 
