@@ -58,7 +58,7 @@ const styles = {
     inset: 0,
     display: "grid",
     gridTemplateRows: "1fr auto",
-    padding: spacing.md,
+    padding: `48px ${spacing.md}px 0`,
     background: colors.backdrop,
     font: `14px/19px ${fonts.regular}`,
   },

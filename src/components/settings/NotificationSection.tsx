@@ -1,10 +1,10 @@
 import { useSelector } from "@legendapp/state/react";
 import Bell from "lucide-react-native/icons/bell";
-import BellOff from "lucide-react-native/icons/bell-off";
+import ExternalLink from "lucide-react-native/icons/external-link";
 import type { ReactNode } from "react";
 
-import { Banner } from "@/components/ui/banner";
 import { RowCard } from "@/components/ui/card";
+import { MenuItem } from "@/components/ui/menu-item";
 import { Section } from "@/components/ui/section";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useStores } from "@/hooks/use-stores";
@@ -15,7 +15,7 @@ const ALERT_SWITCHES = [
 ] as const;
 
 const GRACE_PERIOD_HINT =
-  "Alerts come straight from your server. iPhone pauses the app about 30 seconds after you leave it, so later alerts can be hours late or never arrive.";
+  "Alerts come straight from your server. iOS pauses the app about 30 seconds after you leave it, so later alerts can be hours late or never arrive.";
 const SERVICE_ON_HINT =
   "Alerts come straight from your server. If they arrive late, allow unrestricted battery use for Panehop in system settings.";
 const SERVICE_OFF_HINT =
@@ -28,6 +28,7 @@ export function NotificationSection(): ReactNode {
   const { hasForegroundService } = adapters.backgroundRunner;
   const isBlocked = permission === "denied" || permission === "undetermined";
   const canAlert = !isBlocked && (values.notifyNeedsInput || values.notifyFinished);
+  const canStayConnected = canAlert && hasForegroundService;
   const serviceHint = values.isKeepAliveEnabled ? SERVICE_ON_HINT : SERVICE_OFF_HINT;
   const hint = hasForegroundService ? serviceHint : GRACE_PERIOD_HINT;
 
@@ -39,24 +40,6 @@ export function NotificationSection(): ReactNode {
 
   return (
     <Section hint={canAlert ? hint : undefined} label="Notifications">
-      {permission === "denied" && (
-        <Banner
-          action={{ label: "Open settings", onPress: openSystemSettings }}
-          detail="Turn on notifications for Panehop."
-          icon={BellOff}
-          title="Alerts are blocked"
-          tone="warning"
-        />
-      )}
-      {permission === "undetermined" && (
-        <Banner
-          action={{ label: "Allow", onPress: alerts.requestPermission }}
-          detail="Panehop needs your permission first."
-          icon={Bell}
-          title="Get alerts on this phone"
-          tone="warning"
-        />
-      )}
       <RowCard>
         {ALERT_SWITCHES.map(({ key, label, detail }) => (
           <SwitchRow
@@ -68,13 +51,19 @@ export function NotificationSection(): ReactNode {
             onChange={(isOn) => settings.updateSettings({ [key]: isOn })}
           />
         ))}
-        {hasForegroundService && canAlert && (
+        {canStayConnected && (
           <SwitchRow
             detail="While an agent runs. Uses more battery."
             isOn={values.isKeepAliveEnabled}
             label="Stay connected"
             onChange={(isOn) => settings.updateSettings({ isKeepAliveEnabled: isOn })}
           />
+        )}
+        {permission === "undetermined" && (
+          <MenuItem icon={Bell} label="Allow notifications" onPress={alerts.requestPermission} />
+        )}
+        {(permission === "denied" || (canStayConnected && values.isKeepAliveEnabled)) && (
+          <MenuItem icon={ExternalLink} label="Open system settings" onPress={openSystemSettings} />
         )}
       </RowCard>
     </Section>

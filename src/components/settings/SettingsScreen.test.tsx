@@ -61,7 +61,7 @@ test.each([
 test("shows both switches as off, with a link, while permission is denied", async () => {
   const { phone } = await renderSettings({ permission: "denied" });
 
-  await pressButton("Open settings");
+  await pressButton("Open system settings");
 
   expect(screen.getAllByText("Off in system settings")).toHaveLength(2);
   expect(screen.getAllByRole("switch", { checked: false, disabled: true })).toHaveLength(2);
@@ -80,7 +80,7 @@ test("requests permission in place while the system can still ask", async () => 
   const { phone } = await renderSettings();
   returnFromSystemSettings(phone, "undetermined");
 
-  await pressButton("Allow");
+  await pressButton("Allow notifications");
 
   expect(await screen.findAllByRole("switch", { checked: true })).toHaveLength(2);
 });

@@ -17,7 +17,7 @@ import { useStores } from "@/hooks/use-stores";
 import { FontSizeCard } from "./FontSizeCard";
 import { NotificationSection } from "./NotificationSection";
 
-const SERVER_DICTATION_HINT = "With a server that can't transcribe, dictation stays on this phone.";
+const SERVER_DICTATION_HINT = "If a server can't transcribe, this phone does.";
 
 export function SettingsScreen(): ReactNode {
   const { settings$, updateSettings } = useStores().settings;
