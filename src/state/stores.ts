@@ -7,6 +7,8 @@ import { createProfilesStore, type ProfilesStore } from "./profiles-store";
 import { createServersStore, type ServerApiFactory, type ServersStore } from "./servers-store";
 import { createSettingsStore, type SettingsStore } from "./settings-store";
 import { createToastStore, type ToastStore } from "./toast-store";
+import type { ReadonlyValue } from "./value";
+import { observeWaitingSessions, type WaitingSession } from "./waiting-sessions";
 
 export interface Stores {
   isDemo: boolean;
@@ -16,6 +18,7 @@ export interface Stores {
   servers: ServersStore;
   settings: SettingsStore;
   toasts: ToastStore;
+  waitingSessions$: ReadonlyValue<WaitingSession[]>;
   dispose: () => void;
 }
 
@@ -36,6 +39,7 @@ export function createStores(adapters: Adapters, createServerApi: ServerApiFacto
     servers,
     settings,
     toasts,
+    waitingSessions$: observeWaitingSessions(servers),
     dispose() {
       stopManagingConnection();
       alerts.dispose();

@@ -1,14 +1,30 @@
+import { observe } from "@legendapp/state";
+
 import type { Session } from "@/lib/protocol/records";
 
 import type { ServersStore } from "./servers-store";
+import { createValue, type ReadonlyValue } from "./value";
 
 export interface WaitingSession {
   profileId: string;
   session: Session;
 }
 
-/** Tracked. Returns the sessions of all profiles that need input, longest wait first. */
-export function getWaitingSessions(servers: ServersStore): WaitingSession[] {
+/** The sessions of all profiles that need input, longest wait first. Other sessions' events do not change it. */
+export function observeWaitingSessions(servers: ServersStore): ReadonlyValue<WaitingSession[]> {
+  const waitingSessions$ = createValue<WaitingSession[]>([]);
+  observe(() => {
+    const previous = waitingSessions$.peek();
+    const next = getWaitingSessions(servers);
+    const isUnchanged =
+      next.length === previous.length &&
+      next.every(({ session }, index) => session === previous[index]?.session);
+    if (!isUnchanged) waitingSessions$.set(next);
+  });
+  return waitingSessions$;
+}
+
+function getWaitingSessions(servers: ServersStore): WaitingSession[] {
   return servers.servers$
     .get()
     .flatMap(({ profileId, projects }) =>

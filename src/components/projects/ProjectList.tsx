@@ -1,5 +1,4 @@
 import { useSelector } from "@legendapp/state/react";
-import FolderOpen from "lucide-react-native/icons/folder-open";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
@@ -54,16 +53,6 @@ export function ProjectList({
     );
   }
 
-  if (groups.length === 0) {
-    return (
-      <EmptyState
-        action={{ label: "Refresh", onPress: refresh }}
-        detail="Start a session there and it will appear here."
-        icon={FolderOpen}
-        title="No projects on this server yet."
-      />
-    );
-  }
   if (rows.length === 0) {
     return (
       <EmptyState

@@ -1,4 +1,5 @@
 import { useSelector } from "@legendapp/state/react";
+import FolderOpen from "lucide-react-native/icons/folder-open";
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { useState, type ReactNode } from "react";
@@ -8,6 +9,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { ConnectionBanner } from "@/components/servers/ConnectionBanner";
 import { ConnectionSubtitle } from "@/components/servers/ConnectionSubtitle";
 import { FirstLoadState } from "@/components/servers/FirstLoadState";
+import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
@@ -16,6 +18,7 @@ import { spacing } from "@/constants/theme";
 import { useServer } from "@/hooks/use-server";
 
 import { ProjectList } from "./ProjectList";
+import { WaitingSection } from "./WaitingSection";
 
 export function ProjectsScreen(): ReactNode {
   const { projects } = useServer();
@@ -42,7 +45,7 @@ export function ProjectsScreen(): ReactNode {
         }
       />
       {query !== undefined && (
-        <View style={styles.search}>
+        <View style={styles.margins}>
           <TextField
             autoCapitalize="none"
             autoCorrect={false}
@@ -55,18 +58,28 @@ export function ProjectsScreen(): ReactNode {
           />
         </View>
       )}
-      {groups ? (
-        <>
-          <ConnectionBanner refresher={projects} />
-          <ProjectList groups={groups} query={query ?? ""} />
-        </>
+      {groups && <ConnectionBanner refresher={projects} />}
+      {groups?.length ? (
+        <ProjectList groups={groups} query={query ?? ""} />
       ) : (
-        <FirstLoadState refresher={projects} />
+        <>
+          <WaitingSection style={styles.margins} />
+          {groups ? (
+            <EmptyState
+              action={{ label: "Refresh", onPress: projects.refresh }}
+              detail="Start a session there and it will appear here."
+              icon={FolderOpen}
+              title="No projects on this server yet."
+            />
+          ) : (
+            <FirstLoadState refresher={projects} />
+          )}
+        </>
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  margins: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -1,7 +1,7 @@
 import { useSelector } from "@legendapp/state/react";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { View, type StyleProp, type ViewStyle } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Button } from "@/components/ui/button";
@@ -16,34 +16,40 @@ import { useOpenSession } from "@/hooks/use-open-session";
 import { useServer } from "@/hooks/use-server";
 import { useStores } from "@/hooks/use-stores";
 import { formatElapsedTime } from "@/lib/format";
-import { getWaitingSessions, type WaitingSession } from "@/state/waiting-sessions";
+import type { WaitingSession } from "@/state/waiting-sessions";
 
 /** The rows are not virtualised, so they are revealed a page at a time. */
 const PAGE_SIZE = 4;
 
 /** The sessions of all profiles that need input. It renders nothing if there is none. */
-export function WaitingSection(): ReactNode {
-  const { servers } = useStores();
-  const waitingSessions = useSelector(() => getWaitingSessions(servers));
+export function WaitingSection({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+  const { waitingSessions$ } = useStores();
+  const waitingSessions = useSelector(waitingSessions$.get);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (waitingSessions.length === 0) return null;
 
   const hiddenCount = waitingSessions.length - visibleCount;
   return (
-    <Section label="Needs you">
-      <RowCard tone="warning">
-        {waitingSessions.slice(0, visibleCount).map(({ profileId, session }) => (
-          <WaitingRow key={`${profileId}:${session.id}`} profileId={profileId} session={session} />
-        ))}
-        {hiddenCount > 0 && (
-          <Button
-            label={`Show more (${hiddenCount})`}
-            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE * 3)}
-            variant="plainMuted"
-          />
-        )}
-      </RowCard>
-    </Section>
+    <View style={style}>
+      <Section label="Needs you">
+        <RowCard tone="warning">
+          {waitingSessions.slice(0, visibleCount).map(({ profileId, session }) => (
+            <WaitingRow
+              key={`${profileId}:${session.id}`}
+              profileId={profileId}
+              session={session}
+            />
+          ))}
+          {hiddenCount > 0 && (
+            <Button
+              label={`Show more (${hiddenCount})`}
+              onPress={() => setVisibleCount(visibleCount + PAGE_SIZE * 3)}
+              variant="plainMuted"
+            />
+          )}
+        </RowCard>
+      </Section>
+    </View>
   );
 }
 

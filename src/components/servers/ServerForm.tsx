@@ -57,9 +57,9 @@ export function ServerForm({
 
   return (
     <FormLayout
+      result={<ServerFormResult state={state} />}
       footer={
         <>
-          <ServerFormResult state={state} />
           <Button
             isDisabled={isBusy && state.type !== "testing"}
             isLoading={state.type === "testing"}

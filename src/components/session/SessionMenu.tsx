@@ -11,7 +11,6 @@ import { useOpenSession } from "@/hooks/use-open-session";
 import { useIsConnected, useServer } from "@/hooks/use-server";
 import { useStores } from "@/hooks/use-stores";
 import type { Session } from "@/lib/protocol/records";
-import { getWaitingSessions } from "@/state/waiting-sessions";
 
 import { EndSessionSheet } from "./EndSessionSheet";
 import { RenameSessionSheet } from "./RenameSessionSheet";
@@ -23,14 +22,14 @@ interface SessionMenuProps {
 
 export function SessionMenu({ session, onClose }: SessionMenuProps): ReactNode {
   const [step, setStep] = useState<"menu" | "rename" | "end">("menu");
-  const { servers } = useStores();
+  const { waitingSessions$ } = useStores();
   const { profileId } = useServer();
   const isConnected = useIsConnected();
   const openSession = useOpenSession();
   const next = useSelector(() =>
-    getWaitingSessions(servers).find(
-      (waiting) => waiting.profileId !== profileId || waiting.session.id !== session.id,
-    ),
+    waitingSessions$
+      .get()
+      .find((waiting) => waiting.profileId !== profileId || waiting.session.id !== session.id),
   );
 
   if (step === "rename") return <RenameSessionSheet onClose={onClose} session={session} />;

@@ -12,7 +12,6 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { colors, radius, sizes, spacing } from "@/constants/theme";
 import { useStores } from "@/hooks/use-stores";
-import { getWaitingSessions } from "@/state/waiting-sessions";
 
 const TABS = [
   { routeName: "index", label: "Projects", icon: Folder },
@@ -23,8 +22,8 @@ const TABS = [
 const MAX_BADGE_COUNT = 99;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { servers } = useStores();
-  const waitingCount = useSelector(() => getWaitingSessions(servers).length);
+  const { waitingSessions$ } = useStores();
+  const waitingCount = useSelector(() => waitingSessions$.get().length);
 
   return (
     <View style={styles.bar(insets.bottom)}>

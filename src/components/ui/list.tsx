@@ -1,6 +1,6 @@
 import { LegendList, type LegendListProps } from "@legendapp/list/react-native";
 import { useState, type ReactNode } from "react";
-import { RefreshControl } from "react-native";
+import { Platform, RefreshControl } from "react-native";
 
 import { colors, spacing } from "@/constants/theme";
 
@@ -27,8 +27,6 @@ export function List<Item>({ onRefresh, ...props }: ListProps<Item>): ReactNode 
   return (
     <LegendList
       contentContainerStyle={CONTENT_STYLE}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={false}
       recycleItems
       refreshControl={
@@ -43,10 +41,16 @@ export function List<Item>({ onRefresh, ...props }: ListProps<Item>): ReactNode 
         )
       }
       style={LIST_STYLE}
+      {...LIST_KEYBOARD_PROPS}
       {...props}
     />
   );
 }
+
+/** Only LegendList's native scroll view accepts these props. */
+export const LIST_KEYBOARD_PROPS = Platform.select({
+  native: { keyboardDismissMode: "on-drag", keyboardShouldPersistTaps: "handled" } as const,
+});
 
 // Plain objects, because a Unistyles style does not reach LegendList.
 const LIST_STYLE = { flex: 1 };
