@@ -3,10 +3,13 @@ import type { CSSProperties, ReactNode } from "react";
 import { colors, radius, spacing, typography } from "@/constants/theme";
 import { useAppFonts } from "@/hooks/use-app-fonts";
 
+const token =
+  new URLSearchParams(location.hash.slice(1)).get("token") ?? process.env.EXPO_PUBLIC_PREVIEW_TOKEN;
+
 /** Set by `npm run dev`. A static build has neither. */
 const SERVER_FIELDS = [
   { label: "Server address", value: process.env.EXPO_PUBLIC_PREVIEW_SERVER_URL },
-  { label: "Access token", value: process.env.EXPO_PUBLIC_PREVIEW_TOKEN },
+  { label: "Access token", value: token },
 ].filter(({ value }) => value);
 
 /** Shows the app at phone size, beside the dev server's address and token. */
@@ -16,7 +19,7 @@ export function PhoneFrame(): ReactNode {
     <main style={styles.page}>
       <iframe
         allow="clipboard-read; clipboard-write"
-        src={location.href}
+        src={location.pathname}
         style={styles.phone}
         title="Panehop"
       />
