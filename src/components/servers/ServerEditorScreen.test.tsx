@@ -1,0 +1,101 @@
+import { screen } from "@testing-library/react-native";
+
+import {
+  fillField,
+  fillServerForm,
+  pressButton,
+  pressTab,
+  renderApp,
+  renderConnectedApp,
+} from "../../../test/support/render-app";
+import { startServerForTest } from "../../../test/support/test-runtime";
+
+async function renderNewServerForm() {
+  const app = renderApp();
+  await pressButton("Add server");
+  return app;
+}
+
+test("shows the server's version after a test", async () => {
+  await renderNewServerForm();
+  await fillServerForm(await startServerForTest());
+
+  await pressButton("Test connection");
+
+  expect(await screen.findByText(/^Server version \d/)).toBeOnTheScreen();
+});
+
+test("shows a validation error beside its field and sends no request", async () => {
+  const { phone } = await renderNewServerForm();
+  await fillServerForm({ url: "ftp://127.0.0.1", token: "secret" });
+
+  await pressButton("Save");
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(/https:\/\//);
+  expect(phone.requestedUrls).toEqual([]);
+});
+
+test("keeps the form when the server is unreachable", async () => {
+  const server = await startServerForTest();
+  await server.close();
+  await renderNewServerForm();
+  await fillServerForm(server);
+
+  await pressButton("Save");
+
+  expect(await screen.findByText("Can't reach this server")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Server address")).toHaveDisplayValue(server.url);
+});
+
+test("masks the token until Show token is pressed", async () => {
+  await renderNewServerForm();
+  expect(await screen.findByLabelText("Access token")).toHaveProp("secureTextEntry", true);
+
+  await pressButton("Show token");
+
+  expect(screen.getByLabelText("Access token")).toHaveProp("secureTextEntry", false);
+});
+
+test("pastes a token without its surrounding whitespace", async () => {
+  const { phone } = await renderNewServerForm();
+  await phone.adapters.clipboard.setText(" secret\r\n");
+
+  await pressButton("Paste");
+
+  expect(
+    await screen.findByDisplayValue(/^secret$/, { normalizer: (text) => text }),
+  ).toBeOnTheScreen();
+});
+
+test("asks before discarding typed text", async () => {
+  await renderNewServerForm();
+  await fillField("Name", "desk");
+
+  await pressButton("Close");
+  await pressButton("Discard");
+
+  expect(await screen.findByRole("button", { name: "Explore a demo" })).toBeOnTheScreen();
+});
+
+test("reconnects with a new token after the saved one is rejected", async () => {
+  const { phone, server, restart } = await renderConnectedApp();
+  for (const key of phone.tokens.keys()) phone.tokens.set(key, "revoked");
+  restart();
+  await pressButton("Enter token");
+  await fillField("Access token", server.token);
+
+  await pressButton("Save");
+
+  expect(await screen.findByLabelText("workstation, Connected")).toBeOnTheScreen();
+});
+
+test("returns to Welcome after the last server is deleted", async () => {
+  await renderConnectedApp();
+  await pressTab("Servers");
+  await pressButton("Edit workstation");
+  await pressButton("Delete server");
+
+  await pressButton("Delete");
+
+  expect(await screen.findByRole("button", { name: "Explore a demo" })).toBeOnTheScreen();
+});
