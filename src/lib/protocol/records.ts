@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 export const idSchema = z.string().min(1).max(200);
-export const timestampSchema = z.iso.datetime({ offset: true });
+const timestampSchema = z.iso.datetime({ offset: true });
 export const countSchema = z.int().nonnegative();
 
 export const healthSchema = z.object({
@@ -17,9 +17,9 @@ export const projectSchema = z.object({
   agentCount: countSchema,
 });
 
-export const sessionStatusSchema = z.enum(["idle", "running", "needsInput", "finished", "error"]);
+const sessionStatusSchema = z.enum(["idle", "running", "needsInput", "finished", "error"]);
 
-export const inputRequestSchema = z.object({
+const inputRequestSchema = z.object({
   id: idSchema,
   question: z.string(),
   /** The command or other text that the question is about. */
@@ -56,7 +56,7 @@ export const transcriptEntrySchema = z.object({
   requestId: idSchema.optional(),
 });
 
-export const rateLimitWindowSchema = z.object({
+const rateLimitWindowSchema = z.object({
   name: z.string(),
   usedPercent: z.number().min(0).max(100),
   resetsAt: timestampSchema,
