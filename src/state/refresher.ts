@@ -23,7 +23,7 @@ export function createRefresher(
   let latestRefreshId = 0;
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let isConnected = false;
+  let isConnected = connection.getStatus().state === "connected";
 
   async function refresh(): Promise<void> {
     clearTimeout(retryTimer);

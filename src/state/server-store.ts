@@ -57,10 +57,11 @@ export function createServerStore({
         throw error;
       }),
   };
+  const projects = createProjectsStore(context);
   const stores = {
-    projects: createProjectsStore(context),
+    projects,
     accounts: createAccountsStore(context),
-    transcripts: createTranscriptsStore(context),
+    transcripts: createTranscriptsStore(context, projects),
     terminals: createTerminalsStore(context),
   };
 

@@ -31,3 +31,7 @@ jest.mock("@legendapp/list/react-native", () => {
     ),
   };
 });
+
+jest.mock("@legendapp/list/keyboard", () => ({
+  KeyboardAwareLegendList: require("@legendapp/list/react-native").LegendList,
+}));

@@ -32,6 +32,7 @@ export function RootStack(): ReactNode {
               <Stack.Screen name="(tabs)" options={{ animation: "fade" }} />
               <Stack.Screen name="terminal" options={{ fullScreenGestureEnabled: false }} />
               <Stack.Screen name="transcript" />
+              <Stack.Screen name="transcript-entry" />
               <Stack.Screen name="new-session" options={FORM_OPTIONS} />
               <Stack.Screen name="settings" />
             </Stack.Protected>

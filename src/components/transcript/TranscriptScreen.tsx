@@ -1,12 +1,62 @@
+import { router } from "expo-router";
+import SquareTerminal from "lucide-react-native/icons/square-terminal";
 import type { ReactNode } from "react";
 
+import { SessionMenuButton } from "@/components/session/SessionMenuButton";
+import { getStatusLabel, StatusBadge } from "@/components/session/StatusBadge";
 import { BackButton, Header } from "@/components/ui/header";
+import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { getSessionHref } from "@/hooks/use-open-session";
+import { useRouteParam } from "@/hooks/use-route-param";
+import { useServer, useSession } from "@/hooks/use-server";
+import type { Session } from "@/lib/protocol/records";
+
+import { TranscriptBody } from "./TranscriptBody";
+import { useLastDefined } from "./use-last-defined";
+import { useTranscript } from "./use-transcript";
 
 export function TranscriptScreen(): ReactNode {
+  const sessionId = useRouteParam("sessionId") ?? "";
+  const { profileId } = useServer();
+  const session = useSession(sessionId);
+  const lastSession = useLastDefined(session);
+  const transcript = useTranscript(sessionId);
+  useAnnouncement(session && describeStatus(session));
+
   return (
     <Screen>
-      <Header leading={<BackButton />} title="Transcript" />
+      <Header
+        leading={<BackButton />}
+        subtitle={session && <StatusBadge status={session.status} />}
+        title={lastSession?.title ?? "Transcript"}
+        trailing={
+          session && (
+            <>
+              <IconButton
+                icon={SquareTerminal}
+                label="Open terminal"
+                onPress={() => router.push(getSessionHref("terminal", profileId, sessionId))}
+              />
+              <SessionMenuButton session={session} />
+            </>
+          )
+        }
+      />
+      {transcript && (
+        <TranscriptBody
+          agentTypeId={lastSession?.agentType}
+          key={sessionId}
+          sessionId={sessionId}
+          transcript={transcript}
+        />
+      )}
     </Screen>
   );
+}
+
+function describeStatus({ status, inputRequest }: Session): string {
+  const label = getStatusLabel(status);
+  return inputRequest ? `${label}. ${inputRequest.question}` : label;
 }

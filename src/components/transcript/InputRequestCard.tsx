@@ -1,0 +1,101 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { useState, type ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { playConfirmationHaptic } from "@/components/ui/haptics";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { colors, radius, spacing } from "@/constants/theme";
+import { useIsConnected, useServer } from "@/hooks/use-server";
+import { hasErrorCode } from "@/lib/protocol/api-error";
+import type { InputRequest } from "@/lib/protocol/records";
+import { isUnifiedDiff } from "@/lib/transcript/tool-output";
+
+import { CodeLines } from "./CodeLines";
+
+/** Two options share a row if both labels are at most this long. */
+const MAX_INLINE_LABEL_LENGTH = 12;
+
+interface InputRequestCardProps {
+  sessionId: string;
+  inputRequest: InputRequest;
+  /** False while the card has only just appeared under the user's finger. */
+  isArmed: boolean;
+}
+
+export function InputRequestCard({
+  sessionId,
+  inputRequest,
+  isArmed,
+}: InputRequestCardProps): ReactNode {
+  const { id: inputRequestId, question, detail, options } = inputRequest;
+  const { request, toasts } = useServer();
+  const isConnected = useIsConnected();
+  const [chosenOptionId, setChosenOptionId] = useState<string>();
+  const isInline =
+    options.length === 2 && options.every(({ label }) => label.length <= MAX_INLINE_LABEL_LENGTH);
+
+  function sendAnswer(optionId: string): void {
+    if (!isArmed) return toasts.showToast("This is a new question. Check it, then answer.");
+    setChosenOptionId(optionId);
+    request((api) => api.sendAnswer(sessionId, { inputRequestId, optionId })).then(
+      playConfirmationHaptic,
+      (error: unknown) => {
+        setChosenOptionId(undefined);
+        if (!hasErrorCode(error, "conflict")) return toasts.showError(error);
+        toasts.showToast("That question is no longer open. Your answer wasn't used.");
+      },
+    );
+  }
+
+  return (
+    <Card aria-label="Input request" role="group" style={styles.card} tone="warning">
+      <View style={styles.questionRow}>
+        <Icon color="warning" source={CircleAlert} />
+        <Text style={styles.question} variant="heading">
+          {question}
+        </Text>
+      </View>
+      {detail ? (
+        <ScrollView nestedScrollEnabled persistentScrollbar style={styles.detail} tabIndex={0}>
+          <View style={styles.detailContent}>
+            <CodeLines isDiff={isUnifiedDiff(detail)} text={detail} />
+          </View>
+        </ScrollView>
+      ) : null}
+      {options.length === 0 ? (
+        <Text color="textSecondary" variant="caption">
+          Type or dictate your answer below.
+        </Text>
+      ) : (
+        <View style={[styles.options, isInline && styles.inlineOptions]}>
+          {options.map(({ id, label }, index) => (
+            <Button
+              isDisabled={!isConnected || (chosenOptionId ?? id) !== id}
+              isLoading={chosenOptionId === id}
+              key={id}
+              label={label}
+              onPress={() => sendAnswer(id)}
+              style={isInline && styles.inlineOption}
+              variant={index === 0 ? "primary" : "secondary"}
+            />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, marginTop: 10, padding: 14, borderRadius: radius.lg },
+  questionRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  question: { flex: 1 },
+  detail: { maxHeight: 210, borderRadius: spacing.sm, backgroundColor: colors.terminal },
+  detailContent: { paddingVertical: 10 },
+  options: { gap: spacing.sm },
+  inlineOptions: { flexDirection: "row-reverse" },
+  inlineOption: { flex: 1 },
+});

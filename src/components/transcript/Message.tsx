@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+
+import { Text } from "@/components/ui/text";
+import { useNow } from "@/hooks/use-now";
+import { formatClockTime } from "@/lib/format";
+import type { WindowEntry } from "@/lib/transcript/entry-window";
+import { getFirstChunk, type ChunkLimits } from "@/lib/transcript/text-chunks";
+
+import { EntryOverflow } from "./EntryOverflow";
+import { Markdown } from "./Markdown";
+import { MessageBubble } from "./MessageBubble";
+
+// Higher limits show more of a message inline, and lengthen the task that lays out its row.
+export const USER_MESSAGE_LIMITS: ChunkLimits = { maxLineCount: 30, maxLength: 2000 };
+const AGENT_MESSAGE_LIMITS: ChunkLimits = { maxLineCount: 200, maxLength: 10_000 };
+
+interface MessageProps {
+  entry: WindowEntry;
+  /** Only the first message of a group names its author. */
+  isFirst: boolean;
+}
+
+export function UserMessage({ entry, isFirst }: MessageProps): ReactNode {
+  const caption = useCaption(entry, isFirst ? "You" : undefined);
+  const preview = getFirstChunk(entry.text, USER_MESSAGE_LIMITS);
+  return (
+    <MessageBubble author="user" caption={caption} text={entry.text}>
+      <Text selectable>{preview.trimEnd()}</Text>
+      <EntryOverflow entry={entry} isClipped={preview.length < entry.text.length} />
+    </MessageBubble>
+  );
+}
+
+export function AgentMessage({
+  entry,
+  isFirst,
+  agentName,
+}: MessageProps & { agentName: string }): ReactNode {
+  const caption = useCaption(entry, isFirst ? agentName : undefined);
+  const preview = getFirstChunk(entry.text, AGENT_MESSAGE_LIMITS);
+  return (
+    <MessageBubble author="agent" caption={caption} text={entry.text}>
+      <Markdown source={preview} />
+      <EntryOverflow entry={entry} isClipped={preview.length < entry.text.length} />
+    </MessageBubble>
+  );
+}
+
+function useCaption({ createdAt }: WindowEntry, authorName: string | undefined): string {
+  const time = formatClockTime(createdAt, useNow(60_000));
+  return authorName ? `${authorName} · ${time}` : time;
+}

@@ -1,0 +1,102 @@
+import type { LegendListRef } from "@legendapp/list/react-native";
+import { useSelector } from "@legendapp/state/react";
+import { router } from "expo-router";
+import MessageSquare from "lucide-react-native/icons/message-square";
+import Power from "lucide-react-native/icons/power";
+import { useRef, type ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { ConnectionBanner } from "@/components/servers/ConnectionBanner";
+import { FirstLoadState } from "@/components/servers/FirstLoadState";
+import { FallbackBanner } from "@/components/session/FallbackBanner";
+import { ScreenBanner } from "@/components/ui/banner";
+import { EmptyState } from "@/components/ui/empty-state";
+import { useAgentName, useServer, useSession } from "@/hooks/use-server";
+import type { TranscriptStore } from "@/state/transcript-store";
+
+import { ReplyBox } from "./ReplyBox";
+import { getEntryRows, getTrailingRows } from "./transcript-rows";
+import { TranscriptList } from "./TranscriptList";
+
+const ENDED_STATE = {
+  icon: Power,
+  title: "This session has ended",
+  detail: "It's no longer on the server.",
+};
+
+interface TranscriptBodyProps {
+  sessionId: string;
+  agentTypeId: string | undefined;
+  transcript: TranscriptStore;
+}
+
+export function TranscriptBody({
+  sessionId,
+  agentTypeId,
+  transcript,
+}: TranscriptBodyProps): ReactNode {
+  const { projects, transcripts } = useServer();
+  const session = useSession(sessionId);
+  const agentName = useAgentName(agentTypeId);
+  const isEnded = useSelector(() => projects.index$.get()?.sessions.has(sessionId) === false);
+  const window = useSelector(transcript.window$.get);
+  const pendingReplies = useSelector(transcripts.replies.pending$.get);
+  const listRef = useRef<LegendListRef>(null);
+
+  const replies = pendingReplies.filter((reply) => reply.sessionId === sessionId);
+  const entryRows = getEntryRows(window?.entries ?? []);
+  const rows = [...entryRows, ...getTrailingRows(replies, session)];
+  // A question can be answered before the entries arrive, which matters on a slow link.
+  const hasRows = window ? rows.length > 0 : Boolean(session?.inputRequest) || replies.length > 0;
+
+  function renderContent(): ReactNode {
+    if (hasRows) {
+      return (
+        <TranscriptList
+          agentName={agentName}
+          listRef={listRef}
+          rows={rows}
+          sessionId={sessionId}
+          transcript={transcript}
+        />
+      );
+    }
+    if (isEnded) {
+      const action = { label: "Back to projects", onPress: () => router.dismissTo("/") };
+      return <EmptyState {...ENDED_STATE} action={action} />;
+    }
+    if (!window) return <FirstLoadState refresher={transcript} />;
+    return (
+      <EmptyState
+        detail={`Tell ${agentName} what to work on.`}
+        icon={MessageSquare}
+        title="No messages yet"
+      />
+    );
+  }
+
+  return (
+    <>
+      {isEnded && hasRows && <ScreenBanner {...ENDED_STATE} tone="neutral" />}
+      {!isEnded && (window || hasRows) && <SyncBanner transcript={transcript} />}
+      <FallbackBanner session={session} />
+      <View style={styles.content}>{renderContent()}</View>
+      <ReplyBox
+        agentName={agentName}
+        onSend={() => void listRef.current?.scrollToEnd({ animated: false })}
+        session={session}
+        sessionId={sessionId}
+      />
+    </>
+  );
+}
+
+function SyncBanner({ transcript }: { transcript: TranscriptStore }): ReactNode {
+  const syncedAt = useSelector(transcript.syncedAt$.get);
+  return <ConnectionBanner refresher={transcript} syncedAt={syncedAt} />;
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

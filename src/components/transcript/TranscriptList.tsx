@@ -1,0 +1,134 @@
+import { KeyboardAwareLegendList } from "@legendapp/list/keyboard";
+import type { LegendListRef } from "@legendapp/list/react-native";
+import { useState, type ReactNode, type RefObject } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { spacing } from "@/constants/theme";
+import { useIsConnected, useSession } from "@/hooks/use-server";
+import type { TranscriptStore } from "@/state/transcript-store";
+
+import { InputRequestCard } from "./InputRequestCard";
+import { AgentMessage, UserMessage } from "./Message";
+import { OlderEntriesHeader } from "./OlderEntriesHeader";
+import { PendingReplyMessage } from "./PendingReplyMessage";
+import { ScrollToEndButton } from "./ScrollToEndButton";
+import { StatusRow } from "./StatusRow";
+import { ToolRow } from "./ToolRow";
+import type { TranscriptRow } from "./transcript-rows";
+import { useIsRequestArmed } from "./use-is-request-armed";
+
+interface TranscriptListProps {
+  sessionId: string;
+  agentName: string;
+  transcript: TranscriptStore;
+  rows: TranscriptRow[];
+  listRef: RefObject<LegendListRef | null>;
+}
+
+export function TranscriptList({
+  sessionId,
+  agentName,
+  transcript,
+  rows,
+  listRef,
+}: TranscriptListProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isConnected = useIsConnected();
+  const inputRequest = useSession(sessionId)?.inputRequest;
+  const isRequestArmed = useIsRequestArmed(inputRequest?.id);
+  const [isScrolledAway, setIsScrolledAway] = useState(false);
+  // Held here, because a row is unmounted when it scrolls out of view.
+  const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
+
+  function toggleExpanded(key: string): void {
+    setExpandedKeys((keys) =>
+      keys.includes(key) ? keys.filter((other) => other !== key) : [...keys, key],
+    );
+  }
+
+  function renderRow({ item: row }: { item: TranscriptRow }): ReactNode {
+    switch (row.type) {
+      case "user":
+        return <UserMessage entry={row.entry} isFirst={row.isFirst} />;
+      case "agent":
+        return <AgentMessage agentName={agentName} entry={row.entry} isFirst={row.isFirst} />;
+      case "tool":
+        return (
+          <ToolRow
+            entry={row.entry}
+            isExpanded={expandedKeys.includes(row.key)}
+            isFirst={row.isFirst}
+            isLast={row.isLast}
+            onToggle={() => toggleExpanded(row.key)}
+          />
+        );
+      case "pendingReply":
+        return <PendingReplyMessage reply={row.reply} />;
+      case "inputRequest":
+        return (
+          <InputRequestCard
+            inputRequest={row.inputRequest}
+            isArmed={isRequestArmed}
+            sessionId={sessionId}
+          />
+        );
+      case "status":
+        return <StatusRow session={row.session} />;
+    }
+  }
+
+  return (
+    <>
+      <KeyboardAwareLegendList
+        alignItemsAtEnd
+        contentContainerStyle={CONTENT_STYLE}
+        data={rows}
+        estimatedItemSize={72}
+        extraData={renderRow}
+        getItemType={(row) => row.type}
+        initialScrollAtEnd
+        keyboardDismissMode="interactive"
+        keyboardLiftBehavior="whenAtEnd"
+        keyboardOffset={insets.bottom}
+        keyboardShouldPersistTaps="handled"
+        keyExtractor={(row) => row.key}
+        ListHeaderComponent={<OlderEntriesHeader transcript={transcript} />}
+        maintainScrollAtEnd={MAINTAIN_SCROLL_AT_END}
+        maintainScrollAtEndThreshold={END_THRESHOLD}
+        maintainVisibleContentPosition
+        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+          const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+          setIsScrolledAway(distanceToEnd > layoutMeasurement.height * END_THRESHOLD);
+        }}
+        onStartReached={isConnected ? transcript.loadOlderPage : undefined}
+        onStartReachedThreshold={1}
+        recycleItems={false}
+        ref={listRef}
+        renderItem={renderRow}
+        style={LIST_STYLE}
+        testID="transcript-list"
+      />
+      {isScrolledAway && (
+        <ScrollToEndButton
+          hasInputRequest={inputRequest !== undefined}
+          onPress={() => void listRef.current?.scrollToEnd({ animated: false })}
+        />
+      )}
+    </>
+  );
+}
+
+/** The list follows new rows while its end is within this fraction of the viewport height. */
+const END_THRESHOLD = 0.1;
+const MAINTAIN_SCROLL_AT_END = {
+  animated: false,
+  on: { dataChange: true, itemLayout: true, layout: true },
+};
+
+// Plain objects, because a Unistyles style does not reach LegendList.
+const LIST_STYLE = { flex: 1 };
+const CONTENT_STYLE = {
+  paddingLeft: spacing.lg,
+  paddingRight: spacing.lg,
+  paddingBottom: spacing.xs,
+};

@@ -1,0 +1,42 @@
+import type { InputRequest, Session } from "@/lib/protocol/records";
+import type { WindowEntry } from "@/lib/transcript/entry-window";
+import type { PendingReply } from "@/lib/transcript/pending-reply";
+
+export type TranscriptRow = { key: string } & (
+  | { type: "user" | "agent"; entry: WindowEntry; isFirst: boolean }
+  | { type: "tool"; entry: WindowEntry; isFirst: boolean; isLast: boolean }
+  | { type: "pendingReply"; reply: PendingReply }
+  | { type: "inputRequest"; inputRequest: InputRequest }
+  | { type: "status"; session: Session }
+);
+
+/** `isFirst` and `isLast` mark the ends of a group: consecutive entries that have the same role. */
+export function getEntryRows(entries: WindowEntry[]): TranscriptRow[] {
+  return entries.map((entry, index) => ({
+    type: entry.role,
+    key: `entry:${entry.id}`,
+    entry,
+    isFirst: entries[index - 1]?.role !== entry.role,
+    isLast: entries[index + 1]?.role !== entry.role,
+  }));
+}
+
+/** Returns the rows that follow the last entry. */
+export function getTrailingRows(
+  replies: PendingReply[],
+  session: Session | undefined,
+): TranscriptRow[] {
+  const rows = replies.map((reply): TranscriptRow => ({
+    type: "pendingReply",
+    key: `reply:${reply.requestId}`,
+    reply,
+  }));
+  if (session?.inputRequest) {
+    const { inputRequest } = session;
+    // The key unmounts the card of a replaced request, which cancels a press that began on it.
+    rows.push({ type: "inputRequest", key: `inputRequest:${inputRequest.id}`, inputRequest });
+  } else if (session && session.status !== "idle") {
+    rows.push({ type: "status", key: "status", session });
+  }
+  return rows;
+}

@@ -1,0 +1,62 @@
+import { z } from "zod";
+
+import { getByteLength } from "@/lib/protocol/limits";
+import { transcriptEntrySchema, type TranscriptEntry } from "@/lib/protocol/records";
+import type { TranscriptPage } from "@/lib/protocol/server-api";
+
+export const PAGE_SIZE = 50;
+export const MAX_CACHED_WINDOW_BYTES = 128_000;
+/** A longer text is cached truncated, so that one entry cannot displace the others. */
+const MAX_CACHED_TEXT_LENGTH = 12_000;
+
+const windowEntrySchema = transcriptEntrySchema.extend({ isTruncated: z.boolean().optional() });
+
+export const entryWindowSchema = z.object({
+  /** Consecutive entries of one transcript, oldest first. */
+  entries: z.array(windowEntrySchema),
+  hasOlder: z.boolean(),
+});
+
+export type WindowEntry = z.infer<typeof windowEntrySchema>;
+export type EntryWindow = z.infer<typeof entryWindowSchema>;
+
+export function createEntryWindow(newestPage: TranscriptPage): EntryWindow {
+  return { entries: newestPage.entries, hasOlder: newestPage.hasMore };
+}
+
+/** Skips the entries that `window` already holds, and returns `window` itself if none is new. */
+export function appendEntries(window: EntryWindow, entries: TranscriptEntry[]): EntryWindow {
+  const newEntries = getNewEntries(window, entries);
+  if (newEntries.length === 0) return window;
+  return { ...window, entries: [...window.entries, ...newEntries] };
+}
+
+export function prependPage(window: EntryWindow, page: TranscriptPage): EntryWindow {
+  const newEntries = getNewEntries(window, page.entries);
+  return {
+    entries: [...newEntries, ...window.entries],
+    hasOlder: page.hasMore && newEntries.length > 0,
+  };
+}
+
+/** Returns the newest entries that fit in one page and in `MAX_CACHED_WINDOW_BYTES`. */
+export function getCacheableWindow(window: EntryWindow): EntryWindow {
+  const entries: WindowEntry[] = [];
+  let byteCount = 0;
+  for (const entry of window.entries.slice(-PAGE_SIZE).reverse().map(truncateEntry)) {
+    byteCount += getByteLength(JSON.stringify(entry));
+    if (byteCount > MAX_CACHED_WINDOW_BYTES) break;
+    entries.unshift(entry);
+  }
+  return { entries, hasOlder: window.hasOlder || entries.length < window.entries.length };
+}
+
+function truncateEntry(entry: WindowEntry): WindowEntry {
+  if (entry.text.length <= MAX_CACHED_TEXT_LENGTH) return entry;
+  return { ...entry, text: entry.text.slice(0, MAX_CACHED_TEXT_LENGTH), isTruncated: true };
+}
+
+function getNewEntries(window: EntryWindow, entries: TranscriptEntry[]): TranscriptEntry[] {
+  const ids = new Set(window.entries.map(({ id }) => id));
+  return entries.filter(({ id }) => !ids.has(id));
+}

@@ -1,0 +1,131 @@
+import { z } from "zod";
+
+import { describeError } from "@/lib/client/error-description";
+import { createTaskQueue } from "@/lib/host/task-queue";
+import { hasErrorCode } from "@/lib/protocol/api-error";
+import { getByteLength, MAX_TEXT_BYTES } from "@/lib/protocol/limits";
+import type { TranscriptEntry } from "@/lib/protocol/records";
+import {
+  isEntryOfReply,
+  pendingReplySchema,
+  type PendingReply,
+} from "@/lib/transcript/pending-reply";
+
+import type { DraftsStore } from "./drafts-store";
+import type { ProjectsStore } from "./projects-store";
+import type { ServerContext } from "./server-context";
+import type { ReadonlyValue } from "./value";
+
+const QUESTION_PENDING_MESSAGE = "Answer the agent's question first.";
+const CONFLICT_MESSAGE = "The agent can't take a reply right now.";
+const TOO_LARGE_MESSAGE = "A reply can be up to 1 MB.";
+
+/** Delivers replies once and in order. A reply's text is always in a draft or in `pending$`. */
+export interface RepliesStore {
+  pending$: ReadonlyValue<PendingReply[]>;
+  sendDraft: (sessionId: string) => void;
+  /** Returns undefined if the reply is queued, and otherwise a sentence for the user. */
+  sendReply: (sessionId: string, text: string) => string | undefined;
+  /** Repeats the reply's `requestId`, so a reply that did arrive is not delivered again. */
+  retryReply: (requestId: string) => void;
+  moveToDraft: (requestId: string) => void;
+  /** Removes the pending replies that these entries replace. */
+  confirmReplies: (entries: TranscriptEntry[]) => void;
+  retainReplies: (isRetained: (reply: PendingReply) => boolean) => void;
+}
+
+export function createRepliesStore(
+  { adapters, persistence, request, toasts }: ServerContext,
+  projects: ProjectsStore,
+  drafts: DraftsStore,
+): RepliesStore {
+  const pending$ = persistence.createStoredValue("replies", z.array(pendingReplySchema), []);
+  const enqueue = createTaskQueue();
+
+  function findReply(requestId: string): PendingReply | undefined {
+    return pending$.peek().find((reply) => reply.requestId === requestId);
+  }
+
+  function setState(requestId: string, state: PendingReply["state"], failure?: string): void {
+    const reply = findReply(requestId);
+    if (!reply) return;
+    pending$.set(
+      pending$.peek().map((other) => (other === reply ? { ...reply, state, failure } : other)),
+    );
+  }
+
+  function retainReplies(isRetained: (reply: PendingReply) => boolean): void {
+    if (!pending$.peek().every(isRetained)) pending$.set(pending$.peek().filter(isRetained));
+  }
+
+  function moveToDraft(requestId: string): void {
+    const reply = findReply(requestId);
+    if (!reply) return;
+    const parts = [reply.text, drafts.getDraft(reply.sessionId)];
+    drafts.saveDraft(reply.sessionId, parts.filter(Boolean).join("\n\n"));
+    retainReplies((other) => other !== reply);
+  }
+
+  function isApprovalPending(sessionId: string): boolean {
+    return Boolean(projects.index$.peek()?.sessions.get(sessionId)?.inputRequest?.options.length);
+  }
+
+  function showRefusal(reason: string): void {
+    toasts.showToast(`${reason} Your draft is kept.`);
+  }
+
+  async function deliverReply({ sessionId, requestId, text }: PendingReply): Promise<void> {
+    try {
+      await enqueue(() => request((api) => api.sendReply(sessionId, { requestId, text })));
+      setState(requestId, "sent");
+    } catch (error) {
+      if (!hasErrorCode(error, "conflict")) {
+        return setState(requestId, "failed", describeError(error).title);
+      }
+      moveToDraft(requestId);
+      showRefusal(isApprovalPending(sessionId) ? QUESTION_PENDING_MESSAGE : CONFLICT_MESSAGE);
+    }
+  }
+
+  function sendReply(sessionId: string, input: string): string | undefined {
+    const text = input.replace(/\r\n?/g, "\n").trim();
+    // The second tap of a double tap finds the draft already cleared.
+    if (text === "") return undefined;
+    if (getByteLength(text) > MAX_TEXT_BYTES) return TOO_LARGE_MESSAGE;
+    if (isApprovalPending(sessionId)) return QUESTION_PENDING_MESSAGE;
+    const requestId = adapters.createUuid();
+    const reply: PendingReply = { sessionId, requestId, text, state: "sending" };
+    pending$.set([...pending$.peek(), reply]);
+    void deliverReply(reply);
+    return undefined;
+  }
+
+  // The previous process ended before these requests did, so their outcome is unknown.
+  for (const { requestId, state } of pending$.peek()) {
+    if (state === "sending") setState(requestId, "failed", "The app was closed");
+  }
+
+  return {
+    pending$,
+    sendDraft(sessionId) {
+      const refusal = sendReply(sessionId, drafts.getDraft(sessionId));
+      if (refusal) showRefusal(refusal);
+      else drafts.saveDraft(sessionId, "");
+    },
+    sendReply,
+    retryReply(requestId) {
+      const reply = findReply(requestId);
+      if (reply?.state !== "failed") return;
+      setState(requestId, "sending");
+      void deliverReply(reply);
+    },
+    moveToDraft,
+    confirmReplies(entries) {
+      for (const entry of entries) {
+        const reply = pending$.peek().find((candidate) => isEntryOfReply(entry, candidate));
+        retainReplies((other) => other !== reply);
+      }
+    },
+    retainReplies,
+  };
+}

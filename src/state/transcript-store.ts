@@ -1,0 +1,156 @@
+import { hasErrorCode } from "@/lib/protocol/api-error";
+import type { TranscriptEntry } from "@/lib/protocol/records";
+import { EVENTS } from "@/lib/protocol/routes";
+import type { TranscriptPage } from "@/lib/protocol/server-api";
+import {
+  appendEntries,
+  createEntryWindow,
+  PAGE_SIZE,
+  prependPage,
+  type EntryWindow,
+} from "@/lib/transcript/entry-window";
+
+import { createRefresher, type Refresher } from "./refresher";
+import type { ServerContext } from "./server-context";
+import type { TranscriptCache } from "./transcript-cache";
+import { createValue, type ReadonlyValue } from "./value";
+
+type OlderPageState = "idle" | "loading" | "failed";
+
+/** One open transcript. It follows the server until it is disposed of. */
+export interface TranscriptStore extends Refresher {
+  /** Undefined until the first page arrives, if nothing is cached. */
+  window$: ReadonlyValue<EntryWindow | undefined>;
+  /** The last time that `window$` was known to end at the newest entry, in epoch milliseconds. */
+  syncedAt$: ReadonlyValue<number | undefined>;
+  olderPageState$: ReadonlyValue<OlderPageState>;
+  /** Never rejects: a failure is stored in `olderPageState$`. */
+  loadOlderPage: () => Promise<void>;
+}
+
+interface TranscriptStoreOptions {
+  sessionId: string;
+  cache: TranscriptCache;
+  /** Receives entries from the end of the transcript, before `window$` holds them. */
+  onNewerEntries: (entries: TranscriptEntry[]) => void;
+}
+
+export function createTranscriptStore(
+  { connection, request }: ServerContext,
+  { sessionId, cache, onNewerEntries }: TranscriptStoreOptions,
+): TranscriptStore {
+  const cached = cache.read(sessionId);
+  const window$ = createValue(cached?.window);
+  const syncedAt$ = createValue(cached?.syncedAt);
+  const olderPageState$ = createValue<OlderPageState>("idle");
+  /** True while events continue the window without a gap. */
+  let isLive = false;
+  let hasBeenLive = false;
+  /** The entries that arrived as events during the current catch-up request. */
+  let bufferedEntries: TranscriptEntry[] = [];
+
+  function fetchPage(cursor: { before?: string; after?: string } = {}): Promise<TranscriptPage> {
+    return request((api) => api.getTranscript(sessionId, { ...cursor, limit: PAGE_SIZE }));
+  }
+
+  function setNewestWindow(window: EntryWindow): void {
+    const syncedAt = Date.now();
+    syncedAt$.set(syncedAt);
+    window$.set(window);
+    cache.scheduleWrite(sessionId, window, syncedAt);
+  }
+
+  function append(entries: TranscriptEntry[]): void {
+    const window = window$.peek();
+    if (!window) return;
+    onNewerEntries(entries);
+    setNewestWindow(appendEntries(window, entries));
+  }
+
+  /** Resolves to undefined if the window cannot be continued and must be replaced. */
+  async function fetchFollowingPage(): Promise<TranscriptPage | undefined> {
+    const entries = window$.peek()?.entries ?? [];
+    const after = entries.at(-1)?.id;
+    if (after === undefined || entries.some(({ isTruncated }) => isTruncated)) return undefined;
+    try {
+      const page = await fetchPage({ after });
+      // A stale cache is skipped. After a reconnect the gap is filled, which keeps the scroll offset.
+      return page.hasMore && !hasBeenLive ? undefined : page;
+    } catch (error) {
+      if (hasErrorCode(error, "notFound")) return undefined;
+      throw error;
+    }
+  }
+
+  async function catchUp(isLatest: () => boolean): Promise<void> {
+    bufferedEntries = [];
+    const followingPage = await fetchFollowingPage();
+    const page = followingPage ?? (await fetchPage());
+    if (!isLatest()) return;
+    if (followingPage) {
+      append(page.entries);
+      if (page.hasMore && page.entries.length > 0) await catchUp(isLatest);
+    } else {
+      onNewerEntries(page.entries);
+      setNewestWindow(createEntryWindow(page));
+    }
+  }
+
+  const refresher = createRefresher(connection, async (isLatest) => {
+    isLive = false;
+    // The first catch-up shows entries after one round trip. The second one fetches the entries
+    // that were written before the attachment took effect.
+    await Promise.all([connection.getChannel()?.attachTranscript(sessionId), catchUp(isLatest)]);
+    if (isLatest()) await catchUp(isLatest);
+    if (!isLatest()) return;
+    append(bufferedEntries);
+    bufferedEntries = [];
+    isLive = hasBeenLive = true;
+  });
+
+  const unsubscribeFromEvents = connection.subscribeToEvents((event) => {
+    if (event.type !== EVENTS.transcriptAppended || event.entry.sessionId !== sessionId) return;
+    if (isLive) append([event.entry]);
+    else bufferedEntries.push(event.entry);
+  });
+
+  const unsubscribeFromStatus = connection.subscribeToStatus(({ state, lastHeardAt = 0 }) => {
+    if (state === "connected" || !isLive) return;
+    isLive = false;
+    syncedAt$.set(Math.max(lastHeardAt, syncedAt$.peek() ?? 0));
+  });
+
+  async function loadOlderPage(): Promise<void> {
+    const before = window$.peek()?.entries[0]?.id;
+    if (!window$.peek()?.hasOlder || olderPageState$.peek() === "loading") return;
+    olderPageState$.set("loading");
+    try {
+      const page = await fetchPage({ before });
+      const window = window$.peek();
+      // A catch-up may have replaced the window, and the page would then leave a gap.
+      if (window && window.entries[0]?.id === before) window$.set(prependPage(window, page));
+      olderPageState$.set("idle");
+    } catch {
+      olderPageState$.set("failed");
+    }
+  }
+
+  if (connection.getStatus().state === "connected") void refresher.refresh();
+
+  return {
+    ...refresher,
+    window$,
+    syncedAt$,
+    olderPageState$,
+    loadOlderPage,
+    dispose() {
+      refresher.dispose();
+      unsubscribeFromEvents();
+      unsubscribeFromStatus();
+      connection.getChannel()?.detachTranscript(sessionId);
+      const window = window$.peek();
+      const syncedAt = isLive ? Date.now() : syncedAt$.peek();
+      if (window && syncedAt) cache.write(sessionId, window, syncedAt);
+    },
+  };
+}
