@@ -3,6 +3,8 @@ import type { CSSProperties, ReactNode } from "react";
 import { colors, radius, spacing, typography } from "@/constants/theme";
 import { useAppFonts } from "@/hooks/use-app-fonts";
 
+import { LeaveAppButton } from "./LeaveAppButton";
+
 const token =
   new URLSearchParams(location.hash.slice(1)).get("token") ?? process.env.EXPO_PUBLIC_PREVIEW_TOKEN;
 
@@ -35,6 +37,7 @@ export function PhoneFrame(): ReactNode {
             <code style={styles.value}>{value}</code>
           </div>
         ))}
+        <LeaveAppButton />
       </section>
     </main>
   );

@@ -7,6 +7,7 @@ import { createRuntime } from "@/state/runtime";
 
 import { PhoneFrame } from "./PhoneFrame";
 import { createPreviewAdapters } from "./preview-adapters";
+import { PreviewHomeScreen } from "./PreviewHomeScreen";
 
 document.documentElement.style.background = colors.background;
 document.documentElement.style.colorScheme = "dark";
@@ -19,5 +20,10 @@ if (isDesktopWindow) {
   registerRootComponent(PhoneFrame);
 } else {
   const runtime = createRuntime(createPreviewAdapters());
-  registerRootComponent(() => <AppRoot runtime={runtime} />);
+  registerRootComponent(() => (
+    <>
+      <AppRoot runtime={runtime} />
+      <PreviewHomeScreen />
+    </>
+  ));
 }

@@ -1,12 +1,13 @@
 import { TextInput } from "react-native";
 
 import type { Adapters } from "@/adapters/adapters";
-import { phoneClipboard, phoneLifecycle, phoneLinks } from "@/adapters/phone/phone-system";
+import { phoneClipboard, phoneLinks } from "@/adapters/phone/phone-system";
 import type { NetworkMonitor } from "@/adapters/system";
 
 import { createFakeBackgroundRunner } from "../../test/fakes/fake-background-runner";
 import { createFakeDictation } from "../../test/fakes/fake-dictation";
-import { createPreviewNotifier } from "./preview-notifier";
+import { previewLifecycle } from "./preview-lifecycle";
+import { previewNotifier } from "./preview-notifier";
 import { previewKeychain, previewStorage } from "./preview-storage";
 import { PreviewTerminalWebView } from "./preview-terminal-web-view";
 
@@ -19,7 +20,7 @@ const previewNetwork: NetworkMonitor = {
   },
 };
 
-/** The clipboard, the lifecycle and opening a URL work in a browser as they are. The rest are stand-ins. */
+/** The clipboard and opening a URL work in a browser as they are. The rest are stand-ins. */
 export function createPreviewAdapters(): Adapters {
   return {
     backgroundRunner: createFakeBackgroundRunner(),
@@ -28,13 +29,13 @@ export function createPreviewAdapters(): Adapters {
     dictation: { device: createFakeDictation(), server: createFakeDictation() },
     fetch: (input, init) => fetch(input, init),
     keychain: previewKeychain,
-    lifecycle: phoneLifecycle,
+    lifecycle: previewLifecycle,
     links: {
       ...phoneLinks,
       openSystemSettings: async () => alert("On a phone, this opens the system settings."),
     },
     network: previewNetwork,
-    notifier: createPreviewNotifier(),
+    notifier: previewNotifier,
     storage: previewStorage,
     SheetTextInput: TextInput,
     TerminalWebView: PreviewTerminalWebView,

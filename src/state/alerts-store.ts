@@ -42,7 +42,6 @@ export interface AlertsStore {
 
 interface AlertsStoreOptions {
   adapters: Adapters;
-  persistence: unknown;
   profiles: ProfilesStore;
   servers: ServersStore;
   settings: SettingsStore;

@@ -28,7 +28,7 @@ export function createStores(adapters: Adapters, createServerApi: ServerApiFacto
   const settings = createSettingsStore(persistence);
   const profiles = createProfilesStore(persistence);
   const servers = createServersStore({ adapters, createServerApi, profiles, toasts });
-  const alerts = createAlertsStore({ adapters, persistence, profiles, servers, settings, toasts });
+  const alerts = createAlertsStore({ adapters, profiles, servers, settings, toasts });
   const stopManagingConnection = manageActiveConnection(servers, adapters);
 
   return {

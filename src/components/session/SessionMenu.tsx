@@ -13,6 +13,7 @@ import { useStores } from "@/hooks/use-stores";
 import type { Session } from "@/lib/protocol/records";
 
 import { EndSessionSheet } from "./EndSessionSheet";
+import { MuteMenuItem } from "./MuteMenuItem";
 import { RenameSessionSheet } from "./RenameSessionSheet";
 
 interface SessionMenuProps {
@@ -47,6 +48,7 @@ export function SessionMenu({ session, onClose }: SessionMenuProps): ReactNode {
             }}
           />
         )}
+        {session.kind === "agent" && <MuteMenuItem onDone={onClose} session={session} />}
         <MenuItem
           icon={Pencil}
           isDisabled={!isConnected}

@@ -8,6 +8,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { Toast } from "@/components/ui/toast";
 import { colors } from "@/constants/theme";
+import { useNotificationTaps } from "@/hooks/use-notification-taps";
 import { useStores } from "@/hooks/use-stores";
 
 const NAVIGATION_THEME = {
@@ -21,6 +22,7 @@ const FORM_OPTIONS = { animation: "slide_from_bottom", gestureEnabled: false } a
 export function RootStack(): ReactNode {
   const { profiles } = useStores();
   const hasProfile = useSelector(() => profiles.profiles$.get().length > 0);
+  useNotificationTaps();
 
   return (
     <GestureHandlerRootView>
