@@ -33,5 +33,5 @@ jest.mock("@legendapp/list/react-native", () => {
 });
 
 jest.mock("@legendapp/list/keyboard", () => ({
-  KeyboardAwareLegendList: require("@legendapp/list/react-native").LegendList,
+  KeyboardAwareLegendList: require("../fakes/fake-keyboard-list").FakeKeyboardList,
 }));

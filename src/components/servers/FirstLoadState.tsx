@@ -19,8 +19,10 @@ const NO_NETWORK_DESCRIPTION = {
 /** Fills a screen that has no cached data yet: loading, offline, token rejected or failed. */
 export function FirstLoadState({
   refresher,
+  skeleton = <Skeleton />,
 }: {
   refresher: Pick<Refresher, "error$" | "refresh">;
+  skeleton?: ReactNode;
 }): ReactNode {
   const { profileId, connection, status$ } = useServer();
   const { state, error } = useSelector(status$.get);
@@ -41,10 +43,10 @@ export function FirstLoadState({
     return refreshError ? (
       <ErrorState error={refreshError} onRetry={refresher.refresh} />
     ) : (
-      <Skeleton />
+      skeleton
     );
   }
-  if (state === "connecting" && !error) return <Skeleton />;
+  if (state === "connecting" && !error) return skeleton;
   return (
     <EmptyState
       {...(error ? describeError(error) : NO_NETWORK_DESCRIPTION)}

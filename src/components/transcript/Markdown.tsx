@@ -12,6 +12,7 @@ import { LinkSheet } from "@/components/ui/link-sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { colors, radius, sizes, spacing } from "@/constants/theme";
+import { escapeHiddenText } from "@/lib/transcript/markdown-escapes";
 
 import { CodeBlock } from "./CodeBlock";
 import { MARKDOWN_STYLE } from "./markdown-style";
@@ -37,7 +38,7 @@ export function Markdown({ source }: { source: string }): ReactNode {
         enableLinkPreview={false}
         enableTaskListItemToggle={false}
         flavor="github"
-        markdown={source}
+        markdown={escapeHiddenText(source)}
         markdownStyle={MARKDOWN_STYLE}
         md4cFlags={PARSER_FLAGS}
         onLinkLongPress={({ url }) => setLinkUrl(url)}

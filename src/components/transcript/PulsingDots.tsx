@@ -33,5 +33,5 @@ const animations = css.create({
 });
 
 const styles = StyleSheet.create({
-  dots: { flexDirection: "row", gap: 3 },
+  dots: { flexDirection: "row", gap: 3, transform: [{ scale: 0.75 }] },
 });

@@ -1,113 +1,84 @@
 import { useSelector } from "@legendapp/state/react";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
-import Square from "lucide-react-native/icons/square";
+import Mic from "lucide-react-native/icons/mic";
 import { useState, type ReactNode } from "react";
-import { TextInput, useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
+import { DictationSheet } from "@/components/dictation/DictationSheet";
 import { playSelectionHaptic } from "@/components/ui/haptics";
 import { IconButton } from "@/components/ui/icon-button";
-import { Text } from "@/components/ui/text";
-import { colors, radius, sizes, spacing, typography } from "@/constants/theme";
-import { useIsConnected, useServer } from "@/hooks/use-server";
-import type { Session } from "@/lib/protocol/records";
+import { colors, radius, spacing } from "@/constants/theme";
+import { useIsConnected, useServer, useSession } from "@/hooks/use-server";
 
-/** The field grows to this fraction of the window height, and then scrolls. */
-const MAX_HEIGHT_FRACTION = 0.18;
-/** More text than this always exceeds the maximum height. */
-const MAX_MEASURED_LENGTH = 1500;
+import { ReplyField } from "./ReplyField";
+import { RunningBar } from "./RunningBar";
 
 interface ReplyBoxProps {
   sessionId: string;
-  /** Undefined once the session has ended. A draft then remains, so that it can be copied. */
-  session: Session | undefined;
   agentName: string;
+  /** An ended session has a reply box only if a draft remains, so that the draft can be copied. */
+  isEnded: boolean;
   onSend: () => void;
 }
 
-export function ReplyBox({ sessionId, session, agentName, onSend }: ReplyBoxProps): ReactNode {
+export function ReplyBox({ sessionId, agentName, isEnded, onSend }: ReplyBoxProps): ReactNode {
   const { drafts, replies } = useServer().transcripts;
+  const session = useSession(sessionId);
   const draft = useSelector(() => drafts.getDraft(sessionId));
-  const canSend = useIsConnected() && session !== undefined;
+  const canSend = useIsConnected() && !isEnded;
   const insets = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const [isFocused, setIsFocused] = useState(false);
+  const [isDictating, setIsDictating] = useState(false);
   const isDraftBlank = draft.trim() === "";
-  const isRunning = session?.status === "running";
 
-  function handleSend(): void {
+  function sendDraft(): void {
     playSelectionHaptic();
     replies.sendDraft(sessionId);
     onSend();
   }
 
-  if (!session && isDraftBlank) return <View style={styles.dock(insets.bottom)} />;
+  function sendDictatedText(text: string): string | undefined {
+    if (isEnded) return "This session has ended.";
+    onSend();
+    return replies.sendReply(sessionId, text);
+  }
+
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <View style={styles.dock(insets.bottom)}>
-        <View style={[styles.box, isFocused && styles.focused]}>
-          <View style={styles.field(maxHeight)}>
-            {/* An invisible copy of the draft gives the field its height on every platform. */}
-            <Text aria-hidden style={[styles.text, styles.measure]}>
-              {`${draft.slice(0, MAX_MEASURED_LENGTH)} `}
-            </Text>
-            <TextInput
-              aria-label="Reply"
-              keyboardAppearance="dark"
-              multiline
+        {canSend && session?.status === "running" && <RunningBar session={session} />}
+        {!(isEnded && isDraftBlank) && (
+          <View style={[styles.box, isFocused && styles.focused]}>
+            <ReplyField
               onBlur={() => setIsFocused(false)}
               onChangeText={(text) => drafts.setDraft(sessionId, text)}
               onFocus={() => setIsFocused(true)}
               placeholder={`Reply to ${agentName}`}
-              placeholderTextColor={colors.textSecondary}
-              selectionColor={colors.info}
-              style={[styles.text, styles.input]}
               value={draft}
             />
-          </View>
-          {isRunning && <StopButton isDisabled={!canSend} sessionId={sessionId} />}
-          {!(isRunning && isDraftBlank) && (
+            <IconButton
+              icon={Mic}
+              isDisabled={!canSend}
+              label="Dictate"
+              onPress={() => setIsDictating(true)}
+            />
             <IconButton
               icon={ArrowUp}
               isDisabled={!canSend || isDraftBlank}
               label="Send reply"
-              onPress={handleSend}
+              onPress={sendDraft}
               variant="primary"
             />
-          )}
-        </View>
+          </View>
+        )}
       </View>
+      {isDictating && (
+        <DictationSheet onClose={() => setIsDictating(false)} onSend={sendDictatedText} />
+      )}
     </KeyboardStickyView>
-  );
-}
-
-function StopButton({
-  sessionId,
-  isDisabled,
-}: {
-  sessionId: string;
-  isDisabled: boolean;
-}): ReactNode {
-  const { request, toasts } = useServer();
-  const [isStopping, setIsStopping] = useState(false);
-
-  function handlePress(): void {
-    playSelectionHaptic();
-    setIsStopping(true);
-    request((api) => api.interruptSession(sessionId))
-      .catch(toasts.showError)
-      .finally(() => setIsStopping(false));
-  }
-
-  return (
-    <IconButton
-      icon={Square}
-      isDisabled={isDisabled || isStopping}
-      label="Stop"
-      onPress={handlePress}
-    />
   );
 }
 
@@ -129,20 +100,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   focused: { borderColor: colors.borderStrong },
-  field: (maxHeight: number) => ({
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    maxHeight,
-    overflow: "hidden",
-  }),
-  text: { ...typography.body, paddingHorizontal: 10, paddingTop: 12, paddingBottom: 11 },
-  measure: { opacity: 0 },
-  input: {
-    position: "absolute",
-    inset: 0,
-    color: colors.text,
-    textAlignVertical: "top",
-    outlineStyle: "solid",
-    outlineWidth: 0,
-  },
 });

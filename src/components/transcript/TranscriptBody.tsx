@@ -18,6 +18,7 @@ import type { TranscriptStore } from "@/state/transcript-store";
 import { ReplyBox } from "./ReplyBox";
 import { getEntryRows, getTrailingRows } from "./transcript-rows";
 import { TranscriptList } from "./TranscriptList";
+import { TranscriptSkeleton } from "./TranscriptSkeleton";
 
 const ENDED_STATE = {
   icon: Power,
@@ -66,7 +67,7 @@ export function TranscriptBody({
       const action = { label: "Back to projects", onPress: () => router.dismissTo("/") };
       return <EmptyState {...ENDED_STATE} action={action} />;
     }
-    if (!window) return <FirstLoadState refresher={transcript} />;
+    if (!window) return <FirstLoadState refresher={transcript} skeleton={<TranscriptSkeleton />} />;
     return (
       <EmptyState
         detail={`Tell ${agentName} what to work on.`}
@@ -84,8 +85,8 @@ export function TranscriptBody({
       <View style={styles.content}>{renderContent()}</View>
       <ReplyBox
         agentName={agentName}
+        isEnded={isEnded}
         onSend={() => void listRef.current?.scrollToEnd({ animated: false })}
-        session={session}
         sessionId={sessionId}
       />
     </>

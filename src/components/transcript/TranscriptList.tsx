@@ -1,8 +1,9 @@
 import { KeyboardAwareLegendList } from "@legendapp/list/keyboard";
 import type { LegendListRef } from "@legendapp/list/react-native";
-import { useState, type ReactNode, type RefObject } from "react";
+import { useEffect, useState, type ReactNode, type RefObject } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { LIST_KEYBOARD_PROPS } from "@/components/ui/list";
 import { spacing } from "@/constants/theme";
 import { useIsConnected, useSession } from "@/hooks/use-server";
 import type { TranscriptStore } from "@/state/transcript-store";
@@ -15,6 +16,7 @@ import { ScrollToEndButton } from "./ScrollToEndButton";
 import { StatusRow } from "./StatusRow";
 import { ToolRow } from "./ToolRow";
 import type { TranscriptRow } from "./transcript-rows";
+import { useExpandedRows } from "./use-expanded-rows";
 import { useIsRequestArmed } from "./use-is-request-armed";
 
 interface TranscriptListProps {
@@ -36,15 +38,13 @@ export function TranscriptList({
   const isConnected = useIsConnected();
   const inputRequest = useSession(sessionId)?.inputRequest;
   const isRequestArmed = useIsRequestArmed(inputRequest?.id);
-  const [isScrolledAway, setIsScrolledAway] = useState(false);
-  // Held here, because a row is unmounted when it scrolls out of view.
-  const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
+  const { expandedKeys, toggleRow, handleRowResize } = useExpandedRows(listRef);
+  const [isNearEnd, setIsNearEnd] = useState(true);
 
-  function toggleExpanded(key: string): void {
-    setExpandedKeys((keys) =>
-      keys.includes(key) ? keys.filter((other) => other !== key) : [...keys, key],
-    );
-  }
+  useEffect(
+    () => listRef.current?.getState().listen("isWithinMaintainScrollAtEndThreshold", setIsNearEnd),
+    [listRef],
+  );
 
   function renderRow({ item: row }: { item: TranscriptRow }): ReactNode {
     switch (row.type) {
@@ -59,7 +59,7 @@ export function TranscriptList({
             isExpanded={expandedKeys.includes(row.key)}
             isFirst={row.isFirst}
             isLast={row.isLast}
-            onToggle={() => toggleExpanded(row.key)}
+            onToggle={() => toggleRow(row.key)}
           />
         );
       case "pendingReply":
@@ -87,19 +87,14 @@ export function TranscriptList({
         extraData={renderRow}
         getItemType={(row) => row.type}
         initialScrollAtEnd
-        keyboardDismissMode="interactive"
         keyboardLiftBehavior="whenAtEnd"
         keyboardOffset={insets.bottom}
-        keyboardShouldPersistTaps="handled"
         keyExtractor={(row) => row.key}
         ListHeaderComponent={<OlderEntriesHeader transcript={transcript} />}
         maintainScrollAtEnd={MAINTAIN_SCROLL_AT_END}
         maintainScrollAtEndThreshold={END_THRESHOLD}
         maintainVisibleContentPosition
-        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
-          const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-          setIsScrolledAway(distanceToEnd > layoutMeasurement.height * END_THRESHOLD);
-        }}
+        onItemSizeChanged={handleRowResize}
         onStartReached={isConnected ? transcript.loadOlderPage : undefined}
         onStartReachedThreshold={1}
         recycleItems={false}
@@ -107,8 +102,9 @@ export function TranscriptList({
         renderItem={renderRow}
         style={LIST_STYLE}
         testID="transcript-list"
+        {...LIST_KEYBOARD_PROPS}
       />
-      {isScrolledAway && (
+      {!isNearEnd && (
         <ScrollToEndButton
           hasInputRequest={inputRequest !== undefined}
           onPress={() => void listRef.current?.scrollToEnd({ animated: false })}

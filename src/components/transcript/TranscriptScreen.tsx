@@ -8,6 +8,7 @@ import { BackButton, Header } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useMarkSessionOpen } from "@/hooks/use-mark-session-open";
 import { getSessionHref } from "@/hooks/use-open-session";
 import { useRouteParam } from "@/hooks/use-route-param";
 import { useServer, useSession } from "@/hooks/use-server";
@@ -23,6 +24,7 @@ export function TranscriptScreen(): ReactNode {
   const session = useSession(sessionId);
   const lastSession = useLastDefined(session);
   const transcript = useTranscript(sessionId);
+  useMarkSessionOpen(sessionId);
   useAnnouncement(session && describeStatus(session));
 
   return (

@@ -35,7 +35,7 @@ export function getTrailingRows(
     const { inputRequest } = session;
     // The key unmounts the card of a replaced request, which cancels a press that began on it.
     rows.push({ type: "inputRequest", key: `inputRequest:${inputRequest.id}`, inputRequest });
-  } else if (session && session.status !== "idle") {
+  } else if (session && session.status !== "idle" && session.status !== "running") {
     rows.push({ type: "status", key: "status", session });
   }
   return rows;

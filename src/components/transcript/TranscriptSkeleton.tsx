@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { View, type DimensionValue } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { colors, radius, spacing } from "@/constants/theme";
+
+export function TranscriptSkeleton(): ReactNode {
+  return (
+    <View accessible aria-label="Loading" role="progressbar" style={styles.list}>
+      <View style={[styles.bubble("64%", 62), styles.user]} />
+      <View style={styles.bubble("100%", 120)} />
+      <View style={[styles.bubble("44%", 42), styles.user]} />
+      <View style={styles.bubble("100%", 84)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {
+    flex: 1,
+    justifyContent: "flex-end",
+    gap: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+    overflow: "hidden",
+  },
+  bubble: (width: DimensionValue, height: number) => ({
+    width,
+    height,
+    borderRadius: radius.lg,
+    backgroundColor: colors.surfaceLow,
+  }),
+  user: { alignSelf: "flex-end", backgroundColor: colors.surface },
+});

@@ -1,0 +1,33 @@
+import type { LegendListRef } from "@legendapp/list/react-native";
+import { useRef, useState, type RefObject } from "react";
+
+interface ExpandedRows {
+  expandedKeys: string[];
+  toggleRow: (key: string) => void;
+  /** Pass it to the list's `onItemSizeChanged`. It scrolls a row that has just expanded into view. */
+  handleRowResize: (event: { index: number; itemKey: string }) => void;
+}
+
+/** The list holds this state, because a row is unmounted when it scrolls out of view. */
+export function useExpandedRows(listRef: RefObject<LegendListRef | null>): ExpandedRows {
+  const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
+  const expandingKeyRef = useRef<string>(undefined);
+
+  return {
+    expandedKeys,
+    toggleRow(key) {
+      if (expandedKeys.includes(key)) {
+        return setExpandedKeys(expandedKeys.filter((other) => other !== key));
+      }
+      // A list that follows its end would push the row's first line out of view.
+      listRef.current?.cancelScroll();
+      expandingKeyRef.current = key;
+      setExpandedKeys([...expandedKeys, key]);
+    },
+    handleRowResize({ index, itemKey }) {
+      if (itemKey !== expandingKeyRef.current) return;
+      expandingKeyRef.current = undefined;
+      void listRef.current?.scrollIndexIntoView({ index, animated: false });
+    },
+  };
+}
