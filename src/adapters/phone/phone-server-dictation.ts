@@ -58,7 +58,11 @@ export function createPhoneServerDictation(): Dictation {
 }
 
 async function startRecorder(): Promise<AudioRecorder> {
-  await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+  await setAudioModeAsync({
+    allowsRecording: true,
+    playsInSilentMode: true,
+    interruptionMode: "doNotMix",
+  });
   const recorder = new AudioModule.AudioRecorder(RECORDER_OPTIONS);
   try {
     await recorder.prepareToRecordAsync();

@@ -62,7 +62,7 @@ export function DictationSheet({ onSend, onClose }: DictationSheetProps): ReactN
       {canTranscribe && state.type !== "review" && (
         <DictationSourceControl
           isDisabled={isSourceLocked}
-          onChange={(nextSource) => nextSource !== source && store.startRecording(nextSource)}
+          onChange={store.startRecording}
           value={source}
         />
       )}

@@ -1,0 +1,123 @@
+import { useSelector } from "@legendapp/state/react";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Card, RowCard } from "@/components/ui/card";
+import { RadioRow } from "@/components/ui/radio-row";
+import { Section } from "@/components/ui/section";
+import { Spinner } from "@/components/ui/spinner";
+import { Text } from "@/components/ui/text";
+import { UsedPercent } from "@/components/usage/UsedPercent";
+import { sizes, spacing } from "@/constants/theme";
+import { useNow } from "@/hooks/use-now";
+import { useAgentName, useIsConnected, useServer } from "@/hooks/use-server";
+import { getHighestPercent } from "@/lib/usage";
+
+interface AgentPickerProps {
+  /** Empty until one is chosen. */
+  agentType: string;
+  accountId: string;
+  isDisabled: boolean;
+  onSelectAgentType: (agentType: string) => void;
+  onSelectAccount: (accountId: string) => void;
+}
+
+/** The agent types, then the accounts of the chosen type. */
+export function AgentPicker({
+  agentType,
+  accountId,
+  isDisabled,
+  onSelectAgentType,
+  onSelectAccount,
+}: AgentPickerProps): ReactNode {
+  const { accounts } = useServer();
+  const list = useSelector(accounts.list$.get);
+  const hasFailed = useSelector(() => accounts.error$.get() !== undefined);
+  const isConnected = useIsConnected();
+  const agentName = useAgentName(agentType);
+  const now = useNow();
+
+  if (!list?.agentTypes.length) {
+    const isLoading = !list && isConnected && !hasFailed;
+    const message = list
+      ? "This server has no agents set up. You can still open a plain terminal."
+      : "The agents couldn't be loaded.";
+    return (
+      <Section label="Agent">
+        <Placeholder isLoading={isLoading} text={isLoading ? "Loading agents…" : message} />
+      </Section>
+    );
+  }
+
+  const matchingAccounts = list.accounts.filter((account) => account.agentType === agentType);
+  return (
+    <>
+      <Section label="Agent">
+        <RowCard aria-label="Agent" role="radiogroup">
+          {list.agentTypes.map(({ id, displayName }) => (
+            <RadioRow
+              isDisabled={isDisabled}
+              isSelected={id === agentType}
+              key={id}
+              label={displayName}
+              onSelect={() => onSelectAgentType(id)}
+            />
+          ))}
+        </RowCard>
+      </Section>
+      <Section label="Account">
+        {matchingAccounts.length === 0 ? (
+          <Placeholder
+            text={
+              agentType
+                ? `${agentName} has no account on this server. Add one there, or choose another agent.`
+                : "Choose an agent to see its accounts."
+            }
+          />
+        ) : (
+          <RowCard aria-label="Account" role="radiogroup">
+            {matchingAccounts.map((account) => {
+              const percent = getHighestPercent(account, now);
+              return (
+                <RadioRow
+                  isDisabled={isDisabled}
+                  isSelected={account.id === accountId}
+                  key={account.id}
+                  label={account.label}
+                  onSelect={() => onSelectAccount(account.id)}
+                  {...(percent !== undefined && {
+                    trailing: <UsedPercent percent={percent} />,
+                    trailingLabel: `${percent}% used`,
+                  })}
+                />
+              );
+            })}
+          </RowCard>
+        )}
+      </Section>
+    </>
+  );
+}
+
+function Placeholder({ text, isLoading }: { text: string; isLoading?: boolean }): ReactNode {
+  return (
+    <Card style={styles.placeholder}>
+      {isLoading && <Spinner color="textSecondary" size={16} />}
+      <Text color="textSecondary" style={styles.placeholderText}>
+        {text}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: {
+    minHeight: sizes.control,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
+  placeholderText: { flex: 1 },
+});
