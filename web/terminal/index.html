@@ -14,6 +14,7 @@
       <button id="page-up" class="screen-reader-only">Show earlier lines</button>
       <div id="rows" role="list" aria-label="Terminal output"></div>
       <button id="page-down" class="screen-reader-only">Show later lines</button>
+      <div id="prediction" aria-hidden="true"></div>
       <div id="cursor"></div>
       <div id="highlights"></div>
       <div id="scrollbar"></div>

@@ -3,7 +3,7 @@ import type { TerminalInput } from "@/lib/protocol/terminal";
 
 /** One key: a CSI or SS3 sequence, or one code point. */
 // oxlint-disable-next-line no-control-regex
-const KEY_PATTERN = /\x1b\[[0-?]*[@-~]|\x1bO[A-Z]|[^]/gu;
+export const KEY_PATTERN = /\x1b\[[0-?]*[@-~]|\x1bO[A-Z]|[^]/gu;
 
 interface QueuedInput extends Omit<TerminalInput, "sequence"> {
   byteCount: number;

@@ -25,6 +25,8 @@ const pageCommandSchema = z.discriminatedUnion("type", [
     data: z.string(),
   }),
   z.object({ type: z.literal("output"), frameId: z.int(), data: z.string() }),
+  /** Input that the link accepted, as text, for local echo. Only a live link has `roundTripMs`. */
+  z.object({ type: z.literal("input"), data: z.string(), roundTripMs: z.optional(z.number()) }),
   z.object({ type: z.literal("restoreScreen"), screen: savedScreenSchema }),
   z.object({ type: z.literal("setFontSize"), fontSize: z.number() }),
   z.object({ type: z.literal("scrollToBottom") }),

@@ -2,6 +2,7 @@ import { SerializeAddon } from "@xterm/addon-serialize";
 import type { IMarker, Terminal } from "@xterm/headless";
 
 import type { TerminalSize } from "@/lib/protocol/terminal";
+import { createCursorLineReader, type CursorLine } from "@/lib/terminal/local-echo-screen";
 import type { SavedScreen } from "@/lib/terminal/page-messages";
 
 import { type CellPosition, readRow, type RowReader } from "./row";
@@ -33,6 +34,7 @@ export interface Emulator {
   /** The index after the cursor's row or the last row with text, whichever is lower on screen. */
   getEndIndex(): number;
   getCursor(): CellPosition;
+  readCursorLine(): CursorLine;
   getModes(): TerminalModes;
   saveScreen(): SavedScreen;
 }
@@ -79,6 +81,7 @@ export function createEmulator(size: TerminalSize, historyCursor: number): Emula
       rowIndex: getScreenIndex() + buffer.active.cursorY,
       columnIndex: Math.min(buffer.active.cursorX, size.columnCount - 1),
     }),
+    readCursorLine: createCursorLineReader(terminal, getScreenIndex),
     getModes: () => ({
       isApplicationCursorMode: terminal.modes.applicationCursorKeysMode,
       isCursorVisible: privateModes.has(CURSOR_VISIBLE_MODE),

@@ -4,6 +4,7 @@ import { type PageEvent, parsePageCommand } from "@/lib/terminal/page-messages";
 
 import { bindInteractions } from "./interactions";
 import { createPageModel } from "./page-model";
+import { createPredictionRenderer } from "./prediction-renderer";
 import { createScreenRenderer } from "./screen-renderer";
 import { createScroller } from "./scroller";
 import { createSelectionRenderer } from "./selection-renderer";
@@ -25,7 +26,11 @@ const CSS_COLORS = {
 const model = createPageModel(postEvent);
 const { viewport, selection } = model;
 const scroller = createScroller(viewport, postEvent);
-const renderers = [createScreenRenderer(viewport), createSelectionRenderer(viewport, selection)];
+const renderers = [
+  createScreenRenderer(viewport),
+  createPredictionRenderer(viewport, model.localEcho),
+  createSelectionRenderer(viewport, selection),
+];
 let isRenderScheduled = false;
 
 function postEvent(event: PageEvent): void {

@@ -3,6 +3,7 @@ import { toByteArray } from "base64-js";
 import type { HistoryPage } from "@/lib/protocol/server-api";
 import type { TerminalSize } from "@/lib/protocol/terminal";
 import { MIN_FONT_SIZE } from "@/lib/terminal/grid";
+import { createLocalEcho, type LocalEcho } from "@/lib/terminal/local-echo";
 import type { PageCommand, PageEvent } from "@/lib/terminal/page-messages";
 
 import { createEmulator } from "./emulator";
@@ -20,6 +21,7 @@ export interface PageModel {
   viewport: Viewport;
   selection: Selection;
   historyLoader: HistoryLoader;
+  localEcho: LocalEcho;
   handleCommand(command: PageCommand): Promise<void>;
   dispose(): void;
 }
@@ -31,6 +33,7 @@ export function createPageModel(postEvent: EventPoster): PageModel {
   const viewport = createViewport(latest, MIN_FONT_SIZE);
   const selection = createSelection(viewport);
   const historyLoader = createHistoryLoader(viewport);
+  const localEcho = createLocalEcho(latest.emulator.readCursorLine(), viewport.update);
   const historyRequests = new Map<number, (page: HistoryPage | null) => void>();
   let nextRequestId = 1;
   let reportedView = "";
@@ -53,7 +56,11 @@ export function createPageModel(postEvent: EventPoster): PageModel {
 
   async function writeData(scrollback: Scrollback, data: Uint8Array): Promise<void> {
     await scrollback.emulator.write(data);
-    if (scrollback === latest) viewport.setLiveScrollback(scrollback);
+    if (scrollback !== latest) return;
+    const line = scrollback.emulator.readCursorLine();
+    if (scrollback === viewport.getLiveScrollback()) localEcho.recordOutput(line);
+    else localEcho.recordSnapshot(line);
+    viewport.setLiveScrollback(scrollback);
   }
 
   async function writeFrame(scrollback: Scrollback, frameId: number, data: string): Promise<void> {
@@ -76,6 +83,9 @@ export function createPageModel(postEvent: EventPoster): PageModel {
       }
       case "output":
         return writeFrame(latest, command.frameId, command.data);
+      case "input":
+        localEcho.recordInput(command.data, command.roundTripMs);
+        return viewport.update();
       case "restoreScreen": {
         const { screen } = command;
         return writeData(startScrollback(screen), new TextEncoder().encode(screen.text));
@@ -102,7 +112,11 @@ export function createPageModel(postEvent: EventPoster): PageModel {
     viewport,
     selection,
     historyLoader,
+    localEcho,
     handleCommand,
-    dispose: () => clearTimeout(saveTimer),
+    dispose() {
+      clearTimeout(saveTimer);
+      localEcho.dispose();
+    },
   };
 }

@@ -35,6 +35,7 @@ body {
 }
 
 #rows,
+#prediction span,
 #cursor,
 #highlights div,
 #scrollbar,
@@ -68,6 +69,21 @@ body {
   width: calc(var(--column-count) * var(--cell-width));
   height: 100%;
   vertical-align: top;
+}
+
+#prediction span {
+  width: calc(var(--column-count) * var(--cell-width));
+  height: var(--cell-height);
+  background: var(--background);
+  line-height: var(--cell-height);
+  text-rendering: geometricPrecision;
+  white-space: pre;
+}
+
+#prediction .typed {
+  box-shadow:
+    inset 0 -1px var(--background),
+    inset 0 -2px var(--foreground);
 }
 
 #cursor {
