@@ -52,6 +52,7 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
   let interruptFrameCount = 0;
   let lastOutputAt = 0;
   let lastSentAt = -Infinity;
+  let lastFrameByteCount = 0;
   /** A token bucket, kept as the time at which it will be full again. */
   let burstRestoredAt = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -90,7 +91,12 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
     if (isBlocked()) {
       return interruptFrameCount > 0 ? lastOutputAt + INTERRUPT_SETTLE_MS : undefined;
     }
-    if (mode === "skipping" || snapshot || backlogByteCount >= getFrameCapacityBytes()) return 0;
+    if (mode === "skipping" || snapshot) return 0;
+    if (backlogByteCount >= getFrameCapacityBytes()) {
+      // Spreads a window over half a round trip. In one burst it would all queue at the bottleneck.
+      const spacingMs = (window.getRoundTripMs() * lastFrameByteCount) / window.getSizeBytes() / 2;
+      return spacingMs < 1 ? 0 : lastSentAt + spacingMs;
+    }
     const nextTokenAt = burstRestoredAt - (BURST_FRAME_COUNT - 1) * getFrameIntervalMs();
     return Math.max(nextTokenAt, lastSentAt + MIN_FRAME_INTERVAL_MS);
   }
@@ -144,6 +150,7 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
     const acknowledge = window.recordFrame(byteCounts, isFlood);
     if (isFlood) floodSnapshotCount++;
     lastSentAt = performance.now();
+    lastFrameByteCount = encoded.length;
     const intervalMs = getFrameIntervalMs();
     burstRestoredAt = Math.min(
       Math.max(burstRestoredAt, lastSentAt) + intervalMs,

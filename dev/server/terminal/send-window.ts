@@ -52,7 +52,8 @@ export function createSendWindow(initialRoundTripMs = DEFAULT_ROUND_TRIP_MS): Se
   return {
     getSizeBytes: () => sizeBytes,
     getRoundTripMs: () => minRoundTripMs ?? initialRoundTripMs,
-    isOpen: () => getUsedFraction(inFlight) < 1,
+    // A window that shrank may be full of uncovered bytes, which no acknowledgement would release.
+    isOpen: () => getUsedFraction(inFlight) < 1 || inFlight.encoded === uncovered.encoded,
     recordFrame(frame, isAcknowledgementRequired) {
       for (const counts of [inFlight, uncovered]) {
         counts.encoded += frame.encoded;
