@@ -73,7 +73,7 @@ test("Delete a server", async () => {
   await pressButton("Delete");
 
   expect(await screen.findByText("build-box")).toBeOnTheScreen();
-  await waitFor(() => expect(screen.queryByText("workstation")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("workstation")).not.toBeOnTheScreen());
   expect(Array.from(phone.tokens.values())).toEqual(["other-token"]);
   expect(phone.getStoredText()).not.toContain("payments-api");
   expect(phone.getStoredText()).not.toContain(serverStore.profileId);

@@ -5,6 +5,11 @@ import { startPreviewServer } from "./preview-server";
 
 export { expect };
 
+interface ServerCredentials {
+  url: string;
+  token: string;
+}
+
 interface TestFixtures {
   /** Options for `server`, set with `test.use`. */
   serverOptions: object;
@@ -46,7 +51,11 @@ export function getTab(page: Page, name: string) {
   return page.getByRole("tab", { name });
 }
 
-export async function fillServerForm(page: Page, { url, token }, name = "workstation") {
+export async function fillServerForm(
+  page: Page,
+  { url, token }: ServerCredentials,
+  name = "workstation",
+) {
   await page.getByLabel("Name", { exact: true }).fill(name);
   await page.getByLabel("Server address").fill(url);
   await page.getByLabel("Access token").fill(token);
@@ -55,7 +64,7 @@ export async function fillServerForm(page: Page, { url, token }, name = "worksta
 /** Launches the app, adds `server` through the editor, and waits on Projects until it is connected. */
 export async function launchWithServer(
   page: Page,
-  server: { url: string; token: string },
+  server: ServerCredentials,
   name = "workstation",
 ) {
   await page.goto("/");
@@ -65,11 +74,19 @@ export async function launchWithServer(
   await expect(page.getByRole("status", { name: `${name}, Connected` })).toBeVisible();
 }
 
+export function getSessionRow(page: Page, title: string) {
+  return page.getByRole("button", {
+    name: new RegExp(`^${title}, (Idle|Running|Needs you|Finished|Error)`),
+  });
+}
+
 /** Opens a session from its row on Projects. */
 export async function openSession(page: Page, title: string) {
-  await page
-    .getByRole("button", { name: new RegExp(`^${title}, (Idle|Running|Needs you|Finished|Error)`) })
-    .click();
+  await getSessionRow(page, title).click();
+}
+
+export function getTerminalRows(page: Page) {
+  return page.frameLocator('iframe[title="Terminal"]').getByRole("listitem");
 }
 
 /** Gives the page an iPhone's status bar and home indicator insets, for screenshots. */

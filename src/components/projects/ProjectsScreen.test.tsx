@@ -142,7 +142,7 @@ describe("the session menu", () => {
 
     await pressButton("End session");
 
-    await waitFor(() => expect(screen.queryByText("dev server")).toBeNull());
+    await waitFor(() => expect(screen.queryByText("dev server")).not.toBeOnTheScreen());
   });
 
   test("opens the next session that needs input", async () => {
