@@ -1,9 +1,25 @@
+import { createLruMap } from "@/lib/host/lru-map";
+import type { SavedScreen } from "@/lib/terminal/page-messages";
+
 import type { ServerContext } from "./server-context";
+import { createTerminalStore, type TerminalStore } from "./terminal-store";
+
+/** A phone's screen takes about 3 kB. */
+const MAX_SAVED_SCREEN_COUNT = 32;
 
 export interface TerminalsStore {
+  /** Has no effect until the terminal is activated. */
+  createTerminal: (sessionId: string) => TerminalStore;
   dispose: () => void;
 }
 
-export function createTerminalsStore(_context: ServerContext): TerminalsStore {
-  return { dispose() {} };
+/** Holds the last screen of recent sessions, in memory only, because output may contain secrets. */
+export function createTerminalsStore(context: ServerContext): TerminalsStore {
+  let savedScreens = createLruMap<SavedScreen>(MAX_SAVED_SCREEN_COUNT);
+  return {
+    createTerminal: (sessionId) => createTerminalStore(context, sessionId, savedScreens),
+    dispose() {
+      savedScreens = createLruMap(0);
+    },
+  };
 }

@@ -1,12 +1,74 @@
-import type { ReactNode } from "react";
+import { useSelector } from "@legendapp/state/react";
+import { useFocusEffect } from "expo-router";
+import { type ReactNode, useRef, useState } from "react";
+import { type TextInput, View } from "react-native";
+import { KeyboardController, useKeyboardState } from "react-native-keyboard-controller";
+import { StyleSheet } from "react-native-unistyles";
 
-import { BackButton, Header } from "@/components/ui/header";
+import { ConnectionBanner } from "@/components/servers/ConnectionBanner";
+import { FallbackBanner } from "@/components/session/FallbackBanner";
+import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Screen } from "@/components/ui/screen";
+import { useRouteParam } from "@/hooks/use-route-param";
+import { useConnectionState, useServer, useSession } from "@/hooks/use-server";
+import { formatCount } from "@/lib/format";
+
+import { KeyBar } from "./KeyBar";
+import { TerminalHeader } from "./TerminalHeader";
+import { TerminalInput } from "./TerminalInput";
+import { TerminalStatus } from "./TerminalStatus";
+import { TerminalView } from "./TerminalView";
+import { useIsCompactLandscape } from "./use-is-compact-landscape";
 
 export function TerminalScreen(): ReactNode {
+  const sessionId = useRouteParam("sessionId") ?? "";
+  return <SessionTerminal key={sessionId} sessionId={sessionId} />;
+}
+
+function SessionTerminal({ sessionId }: { sessionId: string }): ReactNode {
+  const { terminals } = useServer();
+  const session = useSession(sessionId);
+  const connectionState = useConnectionState();
+  const [terminal] = useState(() => terminals.createTerminal(sessionId));
+  const isEnded = useSelector(() => terminal.linkStatus$.get().state === "ended");
+  const queuedKeyCount = useSelector(() => terminal.linkStatus$.get().queuedKeyCount);
+  const inputRef = useRef<TextInput>(null);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  // In landscape, the keyboard leaves room for the header or for the terminal, but not for both.
+  const isHeaderHidden = useIsCompactLandscape() && isKeyboardVisible;
+  useFocusEffect(terminal.activate);
+
+  function showKeyboard(): void {
+    // Android's back action hides the keyboard and leaves the field focused.
+    if (inputRef.current?.isFocused()) KeyboardController.setFocusTo("current");
+    else inputRef.current?.focus();
+  }
+
   return (
-    <Screen>
-      <Header leading={<BackButton />} title="Terminal" />
+    <Screen isFullWidth>
+      <View style={isHeaderHidden && styles.hidden}>
+        <TerminalHeader session={session} />
+        {connectionState === "authFailed" && <ConnectionBanner />}
+        <FallbackBanner session={session} />
+      </View>
+      <TerminalView onTap={showKeyboard} terminal={terminal}>
+        <TerminalStatus terminal={terminal} />
+      </TerminalView>
+      {!isEnded && (
+        <>
+          <TerminalInput input={terminal.input} ref={inputRef} />
+          <KeyBar input={terminal.input} onShowKeyboard={showKeyboard} />
+        </>
+      )}
+      <LeaveGuard
+        detail={`${formatCount(queuedKeyCount, "key")} you typed will be discarded.`}
+        isEnabled={queuedKeyCount > 0}
+        title="Leave without sending?"
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hidden: { display: "none" },
+});

@@ -1,0 +1,150 @@
+import { useSelector } from "@legendapp/state/react";
+import { router } from "expo-router";
+import Power from "lucide-react-native/icons/power";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { type ReactNode, useEffect, useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Button } from "@/components/ui/button";
+import { RowCard } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Spinner } from "@/components/ui/spinner";
+import { Text } from "@/components/ui/text";
+import { sizes, spacing } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useNow } from "@/hooks/use-now";
+import { useConnectionState, useServer } from "@/hooks/use-server";
+import type { ConnectionStatus } from "@/lib/client/connection";
+import { formatCount, formatTimeAgo } from "@/lib/format";
+import type { TerminalStore } from "@/state/terminal-store";
+
+/** On a fast link the terminal is live before this, and nothing flashes. */
+const CONNECTING_DELAY_MS = 500;
+
+/** Says why the terminal is not live, and how many keys are waiting. It never shows the keys. */
+export function TerminalStatus({ terminal }: { terminal: TerminalStore }): ReactNode {
+  const { state, queuedKeyCount } = useSelector(terminal.linkStatus$.get);
+  const isTokenRejected = useConnectionState() === "authFailed";
+
+  if (state === "ended") return <EndedCard />;
+  if (state === "attaching") return <ConnectingCard />;
+  if (state !== "reconnecting" || (isTokenRejected && queuedKeyCount === 0)) return null;
+  return (
+    <RowCard style={styles.card}>
+      {!isTokenRejected && <ReconnectingRow />}
+      {queuedKeyCount > 0 && (
+        <StatusRow
+          detail="They'll be sent when you're back."
+          title={`${formatCount(queuedKeyCount, "key")} waiting`}
+        >
+          <Button label="Discard" onPress={terminal.discardQueuedInput} variant="plainDanger" />
+        </StatusRow>
+      )}
+    </RowCard>
+  );
+}
+
+function ConnectingCard(): ReactNode {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), CONNECTING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!isVisible) return null;
+  return (
+    <RowCard style={styles.card}>
+      <StatusRow
+        detail="You can start typing."
+        icon={<Spinner color="textSecondary" />}
+        title="Connecting…"
+      />
+    </RowCard>
+  );
+}
+
+function EndedCard(): ReactNode {
+  const insets = useSafeAreaInsets();
+  useAnnouncement("This session has ended");
+  return (
+    <RowCard style={[styles.card, { marginBottom: insets.bottom }]}>
+      <StatusRow
+        detail="You can still read and copy its screen."
+        icon={<Icon color="textSecondary" source={Power} />}
+        title="This session has ended"
+      >
+        <Button label="Close" onPress={() => router.dismissAll()} variant="plain" />
+      </StatusRow>
+    </RowCard>
+  );
+}
+
+function ReconnectingRow(): ReactNode {
+  const { adapters, connection, status$ } = useServer();
+  const status = useSelector(status$.get);
+  const now = useNow(1000);
+  const [isOnline, setIsOnline] = useState(true);
+  const title = isOnline ? "Reconnecting…" : "Offline";
+  useEffect(() => adapters.network.subscribe(setIsOnline), [adapters]);
+  useAnnouncement(title);
+
+  return (
+    <StatusRow
+      detail={isOnline ? describeRetry(status, now) : "Waiting for a network."}
+      icon={
+        isOnline ? <Spinner color="warning" /> : <Icon color="textSecondary" source={WifiOff} />
+      }
+      title={title}
+    >
+      <Button label="Retry" onPress={connection.retryNow} variant="plain" />
+    </StatusRow>
+  );
+}
+
+interface StatusRowProps {
+  icon?: ReactNode;
+  title: string;
+  detail: string;
+  children?: ReactNode;
+}
+
+function StatusRow({ icon, title, detail, children }: StatusRowProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      {icon}
+      <View style={styles.message}>
+        <Text variant="heading">{title}</Text>
+        <Text color="textSecondary" variant="caption">
+          {detail}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+function describeRetry({ lastHeardAt, nextRetryAt }: ConnectionStatus, now: number): string {
+  const retry =
+    nextRetryAt === undefined
+      ? "Trying now."
+      : `Next try in ${Math.max(1, Math.floor((nextRetryAt - now) / 1000))} s.`;
+  if (lastHeardAt === undefined) return retry;
+  const secondCount = Math.max(1, Math.round((now - lastHeardAt) / 1000));
+  const lastHeard = secondCount <= 60 ? `${secondCount} s ago` : formatTimeAgo(lastHeardAt, now);
+  return `Last heard ${lastHeard}. ${retry}`;
+}
+
+const styles = StyleSheet.create({
+  card: { width: "100%", maxWidth: 480 },
+  row: {
+    minHeight: sizes.row + spacing.sm,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    columnGap: 10,
+  },
+  message: { flex: 1, marginRight: -10, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,119 @@
+import { useSelector } from "@legendapp/state/react";
+import ArrowDownToLine from "lucide-react-native/icons/arrow-down-to-line";
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
+import { type LayoutChangeEvent, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { playSelectionHaptic } from "@/components/ui/haptics";
+import { IconButton } from "@/components/ui/icon-button";
+import { applyOpacity, colors, spacing } from "@/constants/theme";
+import { useStores } from "@/hooks/use-stores";
+import type { Dimensions } from "@/lib/terminal/grid";
+import type { PageEvent } from "@/lib/terminal/page-messages";
+import type { TerminalStore } from "@/state/terminal-store";
+
+import { terminalHtml } from "../../../dist/terminal/terminal-html";
+import { HistoryNotice } from "./HistoryNotice";
+import { LinkSheet } from "./LinkSheet";
+
+interface TerminalViewProps {
+  terminal: TerminalStore;
+  onTap: () => void;
+  /** Floats over the bottom of the terminal. */
+  children: ReactNode;
+}
+
+export function TerminalView({ terminal, onTap, children }: TerminalViewProps): ReactNode {
+  const { adapters, settings, toasts } = useStores();
+  const { TerminalWebView } = adapters;
+  const { linkStatus$, setLayout, page } = terminal;
+  const { setWebView, receiveMessage, reload } = page;
+  const fontSize = useSelector(() => settings.settings$.get().fontSize);
+  const loadCount = useSelector(page.loadCount$.get);
+  const { isScrolled, historyStatus } = useSelector(page.view$.get);
+  const isFrozen = useSelector(() => !["live", "ended"].includes(linkStatus$.get().state));
+  const [linkUrl, setLinkUrl] = useState<string>();
+  const dimensionsRef = useRef<Dimensions>(undefined);
+
+  function copyText(text: string): void {
+    adapters.clipboard.setText(text).then(() => toasts.showToast("Copied"), toasts.showError);
+  }
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A covered screen can be laid out at zero size.
+    if (layout.width === 0) return;
+    dimensionsRef.current = layout;
+    setLayout(layout, fontSize);
+  }
+
+  const handlePageEvent = useEffectEvent((event: PageEvent) => {
+    if (event.type === "tapped") onTap();
+    if (event.type === "linkTapped") setLinkUrl(event.url);
+    if (event.type === "selectionStarted") playSelectionHaptic();
+    if (event.type === "copyRequested") copyText(event.text);
+    if (event.type === "pinched") settings.updateSettings({ fontSize: event.fontSize });
+  });
+
+  useEffect(() => page.subscribeToEvents((event) => handlePageEvent(event)), [page]);
+  useEffect(() => {
+    if (dimensionsRef.current) setLayout(dimensionsRef.current, fontSize);
+  }, [fontSize, setLayout]);
+
+  return (
+    <View style={styles.frame}>
+      <TerminalWebView
+        html={terminalHtml}
+        key={loadCount}
+        onLayout={handleLayout}
+        onMessage={receiveMessage}
+        onTerminate={reload}
+        ref={setWebView}
+      />
+      {isFrozen && <View style={styles.dimmer} testID="terminal-dimmer" />}
+      <HistoryNotice status={historyStatus} />
+      <View style={styles.footer}>
+        {isScrolled && (
+          <View style={styles.scrollButton}>
+            <IconButton
+              icon={ArrowDownToLine}
+              label="Scroll to bottom"
+              onPress={() => page.sendCommand({ type: "scrollToBottom" })}
+              variant="primary"
+            />
+          </View>
+        )}
+        {children}
+      </View>
+      {linkUrl && (
+        <LinkSheet onClose={() => setLinkUrl(undefined)} onCopy={copyText} url={linkUrl} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.terminal,
+    overflow: "hidden",
+  },
+  dimmer: {
+    position: "absolute",
+    inset: 0,
+    backgroundColor: applyOpacity(colors.terminal, 0.6),
+    pointerEvents: "none",
+  },
+  footer: {
+    position: "absolute",
+    left: spacing.lg,
+    right: spacing.lg,
+    bottom: spacing.md,
+    alignItems: "center",
+    gap: spacing.sm,
+    pointerEvents: "box-none",
+  },
+  scrollButton: { alignSelf: "flex-end" },
+});

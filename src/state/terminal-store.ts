@@ -1,0 +1,88 @@
+import type { Unsubscribe } from "@/lib/emitter";
+import type { LruMap } from "@/lib/host/lru-map";
+import { type Dimensions, getGridSize } from "@/lib/terminal/grid";
+import type { SavedScreen } from "@/lib/terminal/page-messages";
+import { createTerminalLink, type TerminalLinkStatus } from "@/lib/terminal/terminal-link";
+
+import type { ServerContext } from "./server-context";
+import { createTerminalInputStore, type TerminalInputStore } from "./terminal-input-store";
+import { createTerminalPageStore, type TerminalPageStore } from "./terminal-page-store";
+import { createValue, type ReadonlyValue } from "./value";
+
+/** The keyboard changes the layout on every frame of its animation. The server gets the last one. */
+export const RESIZE_DELAY_MS = 150;
+
+/** One open terminal screen. */
+export interface TerminalStore {
+  linkStatus$: ReadonlyValue<TerminalLinkStatus>;
+  page: TerminalPageStore;
+  input: TerminalInputStore;
+  setLayout: (view: Dimensions, fontSize: number) => void;
+  /** Keeps the terminal attached while the app is in the foreground, until it is unsubscribed. */
+  activate: () => Unsubscribe;
+  discardQueuedInput: () => void;
+}
+
+export function createTerminalStore(
+  context: ServerContext,
+  sessionId: string,
+  savedScreens: LruMap<SavedScreen>,
+): TerminalStore {
+  const { adapters, connection, toasts } = context;
+  const link = createTerminalLink({
+    connection,
+    sessionId,
+    inputStreamId: adapters.createUuid(),
+    onFrame: (frame) => page.sendFrame(frame),
+    onInputLost: () => toasts.showToast("Your last keys may not have arrived. Check the screen."),
+  });
+  const page = createTerminalPageStore({
+    context,
+    sessionId,
+    savedScreens,
+    onReload: link.requestSnapshot,
+  });
+  const input = createTerminalInputStore({ link, page, toasts });
+  const linkStatus$ = createValue(link.getStatus());
+  link.subscribeToStatus(linkStatus$.set);
+
+  let layout: { view: Dimensions; fontSize: number } | undefined;
+  let isActive = false;
+  let resizeTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function updateAttachment(): void {
+    clearTimeout(resizeTimer);
+    if (layout && isActive && adapters.lifecycle.isForeground()) {
+      link.attach(getGridSize(layout.view, layout.fontSize));
+    } else {
+      link.detach();
+    }
+  }
+
+  return {
+    linkStatus$,
+    page,
+    input,
+    setLayout(view, fontSize) {
+      if (fontSize !== layout?.fontSize) page.setFontSize(fontSize);
+      layout = { view, fontSize };
+      if (link.getStatus().state === "detached") return updateAttachment();
+      clearTimeout(resizeTimer);
+      resizeTimer = setTimeout(updateAttachment, RESIZE_DELAY_MS);
+    },
+    activate() {
+      isActive = true;
+      updateAttachment();
+      const unsubscribe = adapters.lifecycle.subscribe(updateAttachment);
+      return () => {
+        unsubscribe();
+        isActive = false;
+        updateAttachment();
+      };
+    },
+    discardQueuedInput() {
+      link.discardQueuedInput();
+      input.resetField();
+    },
+  };
+}
