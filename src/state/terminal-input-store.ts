@@ -21,8 +21,9 @@ export interface TerminalInputStore {
   handleFieldChange: (value: string) => void;
   resetField: () => void;
   sendKey: (key: TerminalKey) => void;
-  /** Returns false, after a toast that says why, if the text is refused. */
-  pasteText: (text: string) => boolean;
+  pasteText: (text: string) => void;
+  /** Like `pasteText`, but returns the reason for a refusal instead of showing it. */
+  insertText: (text: string) => string | undefined;
 }
 
 interface TerminalInputOptions {
@@ -46,11 +47,18 @@ export function createTerminalInputStore(options: TerminalInputOptions): Termina
     }
   });
 
-  function sendInput(kind: TerminalInput["kind"], data: string): boolean {
+  /** Returns a sentence for the user if the input is refused. */
+  function sendInput(kind: TerminalInput["kind"], data: string): string | undefined {
     const result = link.sendInput(kind, data);
-    if (result === "accepted") page.sendCommand({ type: "scrollToBottom" });
-    else toasts.showToast(REFUSAL_MESSAGES[result]);
-    return result === "accepted";
+    if (result !== "accepted") return REFUSAL_MESSAGES[result];
+    page.sendCommand({ type: "scrollToBottom" });
+    return undefined;
+  }
+
+  function showRefusal(message: string | undefined): void {
+    if (!message) return;
+    toasts.showToast(message);
+    resetField();
   }
 
   function resetField(): void {
@@ -60,11 +68,11 @@ export function createTerminalInputStore(options: TerminalInputOptions): Termina
 
   function sendKey(key: TerminalKey): void {
     const modes = { isCtrlActive: ctrl.consumeModifier(), isApplicationCursorMode };
-    sendInput("keys", encodeKey(key, modes));
+    showRefusal(sendInput("keys", encodeKey(key, modes)));
     resetField();
   }
 
-  function pasteText(text: string): boolean {
+  function insertText(text: string): string | undefined {
     resetField();
     return sendInput("paste", text);
   }
@@ -76,12 +84,13 @@ export function createTerminalInputStore(options: TerminalInputOptions): Termina
       const { kind, data } = field.applyChange(value);
       fieldValue$.set(field.getValue());
       if (data === "") return;
-      if (kind === "paste") pasteText(data);
+      if (kind === "paste") showRefusal(insertText(data));
       else if (ctrl.getState() !== "off") sendKey({ text: data });
-      else if (!sendInput("keys", data)) resetField();
+      else showRefusal(sendInput("keys", data));
     },
     resetField,
     sendKey,
-    pasteText,
+    pasteText: (text) => showRefusal(insertText(text)),
+    insertText,
   };
 }

@@ -15,7 +15,7 @@ test("Sticky Ctrl", async () => {
 
 test("Fallback banner", async () => {
   const { server } = await renderTerminal();
-  expect(screen.queryByText("Using the system account")).toBeNull();
+  expect(screen.queryByText("Using the system account")).not.toBeOnTheScreen();
 
   server.updateSession(SESSION_ID, { usesFallbackAccount: true });
 

@@ -12,30 +12,28 @@ export interface Point {
 
 interface TerminalFixtures {
   tmux: TestTmux;
-  /** A bash pane, which the app lists as "shell". */
+  /** A bash pane. */
   paneId: string;
   /** Adds the tmux server to the app, opens the pane and waits until it is live. */
   openPane: () => Promise<void>;
 }
 
 export const test = appTest.extend<TerminalFixtures>({
-  async tmux({ browserName: _ }, provide) {
+  // oxlint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+  async tmux({}, provide) {
     const tmux = await startTmux();
     await provide(tmux);
     await tmux.close();
   },
-  async paneId({ tmux }, provide) {
-    const paneId = await tmux.createSession();
+  paneId: async ({ tmux }, provide) => provide(await tmux.createSession()),
+  async openPane({ page, tmux, paneId }, provide) {
     await tmux.run("rename-window", "-t", paneId, "shell");
-    await provide(paneId);
-  },
-  async openPane({ page, tmux, paneId: _ }, provide) {
     const token = crypto.randomUUID();
     const backend = await createTmuxBackend(tmux);
     const server = await startServer({ api: backend.api, token, port: 0 });
     await provide(async () => {
       await launchWithServer(page, { url: server.url, token });
-      await openTerminal(page, "shell");
+      await openTerminal(page, "shell · 0:0");
     });
     await server.close();
     await backend.close();

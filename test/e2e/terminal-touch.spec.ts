@@ -186,7 +186,7 @@ test.describe("selection", () => {
 
     await page.touchscreen.tap(x, y);
     await expect(page.getByRole("dialog").getByText(LONG_URL, { exact: true })).toBeVisible();
-    await getButton(page, "Copy").tap();
+    await getButton(page, "Copy link").tap();
 
     await expect.poll(() => getClipboardText(page)).toBe(LONG_URL);
   });

@@ -12,7 +12,7 @@ export async function renderTerminal() {
   server.addSession({ id: SESSION_ID, projectId: "api", kind: "terminal", title: "shell" });
   await pressButton(/^shell, /);
   await screen.findByLabelText("Terminal input");
-  await waitFor(() => expect(screen.queryByTestId("terminal-dimmer")).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId("terminal-dimmer")).not.toBeOnTheScreen());
   return {
     ...app,
     getSentText: () =>

@@ -6,6 +6,7 @@ import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import CornerDownLeft from "lucide-react-native/icons/corner-down-left";
 import Keyboard from "lucide-react-native/icons/keyboard";
 import KeyboardOff from "lucide-react-native/icons/keyboard-off";
+import Mic from "lucide-react-native/icons/mic";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import {
@@ -17,7 +18,7 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
-import { colors } from "@/constants/theme";
+import { colors, sizes, spacing } from "@/constants/theme";
 import { useStores } from "@/hooks/use-stores";
 import type { TerminalInputStore } from "@/state/terminal-input-store";
 
@@ -28,6 +29,7 @@ import { useIsCompactLandscape } from "./use-is-compact-landscape";
 interface KeyBarProps {
   input: TerminalInputStore;
   onShowKeyboard: () => void;
+  onDictate: () => void;
 }
 
 /** Sits on the keyboard, or on the bottom inset while the keyboard is hidden. */
@@ -76,7 +78,8 @@ function PrimaryKeys({ input: { ctrl, sendKey }, onShowKeyboard }: KeyBarProps):
   );
 }
 
-function SecondaryKeys({ input: { pasteText, sendKey }, onShowKeyboard }: KeyBarProps): ReactNode {
+function SecondaryKeys({ input, onShowKeyboard, onDictate }: KeyBarProps): ReactNode {
+  const { pasteText, sendKey } = input;
   const { adapters, toasts } = useStores();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
 
@@ -108,6 +111,7 @@ function SecondaryKeys({ input: { pasteText, sendKey }, onShowKeyboard }: KeyBar
         onPress={() => pasteClipboard().catch(toasts.showError)}
         variant="secondary"
       />
+      <Key face={Mic} label="Dictate" onPress={onDictate} variant="secondary" />
       <Key
         face={isKeyboardVisible ? KeyboardOff : Keyboard}
         label={isKeyboardVisible ? "Hide keyboard" : "Show keyboard"}
@@ -124,6 +128,8 @@ function SecondaryKeys({ input: { pasteText, sendKey }, onShowKeyboard }: KeyBar
   );
 }
 
+const KEY_COUNT = 16;
+
 const ARROW_KEYS = [
   { arrow: "left", icon: ArrowLeft, label: "Left arrow" },
   { arrow: "up", icon: ArrowUp, label: "Up arrow" },
@@ -133,7 +139,16 @@ const ARROW_KEYS = [
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surfaceLow },
-  rows: { width: "100%", maxWidth: 800, alignSelf: "center", padding: 4 },
-  singleRow: { flexGrow: 1, minWidth: 16 * 44, paddingHorizontal: 4 },
+  rows: {
+    width: "100%",
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: "center",
+    padding: spacing.xs,
+  },
+  singleRow: {
+    flexGrow: 1,
+    minWidth: KEY_COUNT * sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
+  },
   row: { flexGrow: 1, flexDirection: "row" },
 });

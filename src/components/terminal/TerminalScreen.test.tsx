@@ -3,6 +3,7 @@ import { selectionAsync } from "expo-haptics";
 
 import { ApiError } from "@/lib/protocol/api-error";
 
+import { DICTATED_TEXT } from "../../../test/fakes/fake-dictation";
 import { pressButton } from "../../../test/support/render-app";
 import { renderTerminal, SESSION_ID, typeText } from "../../../test/support/terminal-screen";
 
@@ -118,6 +119,18 @@ describe("key bar", () => {
     );
   });
 
+  test("inserts dictated text without running it", async () => {
+    const { server } = await renderTerminal();
+    await pressButton("Dictate");
+    await pressButton("Stop");
+
+    await pressButton("Send");
+
+    await waitFor(() =>
+      expect(server.getInputs(SESSION_ID)).toEqual([{ kind: "paste", data: DICTATED_TEXT }]),
+    );
+  });
+
   test.each([
     ["empty", "", "There's no text to paste."],
     ["over 1 MB", "a".repeat(1_000_001), "Not sent: you can paste up to 1 MB at a time."],
@@ -139,7 +152,7 @@ describe("without a connection", () => {
 
     expect(await screen.findByText("7 keys waiting")).toBeOnTheScreen();
     expect(screen.getByTestId("terminal-dimmer")).toBeOnTheScreen();
-    expect(screen.queryByText(/hunter2/)).toBeNull();
+    expect(screen.queryByText(/hunter2/)).not.toBeOnTheScreen();
   });
 
   test("sends the waiting keys after reconnecting", async () => {
@@ -196,7 +209,7 @@ describe("without a connection", () => {
     act(() => serverStore.connection.reportError(new ApiError("unauthorized", "token is invalid")));
 
     expect(await screen.findByRole("button", { name: "Enter token" })).toBeOnTheScreen();
-    expect(screen.queryByText("Reconnecting…")).toBeNull();
+    expect(screen.queryByText("Reconnecting…")).not.toBeOnTheScreen();
   });
 });
 
@@ -218,7 +231,7 @@ test("shows the same screen, live, after the WebView's process is terminated", a
   const { server } = await renderTerminalWithOutput("before");
 
   fireOnWebView("terminate");
-  expect(screen.queryByText("before")).toBeNull();
+  expect(screen.queryByText("before")).not.toBeOnTheScreen();
   server.writeOutput(SESSION_ID, "after");
 
   expect(await screen.findByText("after")).toBeOnTheScreen();
@@ -233,7 +246,7 @@ test("keeps the last screen and title of a removed session", async () => {
   expect(await screen.findByText("This session has ended")).toBeOnTheScreen();
   expect(screen.getByText("exit")).toBeOnTheScreen();
   expect(screen.getByRole("heading", { name: "shell" })).toBeOnTheScreen();
-  expect(screen.queryByLabelText("Terminal input")).toBeNull();
+  expect(screen.queryByLabelText("Terminal input")).not.toBeOnTheScreen();
 });
 
 test("draws the saved screen, dimmed, when a session is reopened offline", async () => {
@@ -268,7 +281,7 @@ test("refuses a link that is not http or https", async () => {
   fireOnWebView("message", JSON.stringify({ type: "linkTapped", url: "tel:123" }));
 
   expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: "Open" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Open" })).not.toBeOnTheScreen();
 });
 
 test("writes neither keys nor output to storage", async () => {

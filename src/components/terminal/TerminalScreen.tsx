@@ -5,10 +5,12 @@ import { type TextInput, View } from "react-native";
 import { KeyboardController, useKeyboardState } from "react-native-keyboard-controller";
 import { StyleSheet } from "react-native-unistyles";
 
+import { DictationSheet } from "@/components/dictation/DictationSheet";
 import { ConnectionBanner } from "@/components/servers/ConnectionBanner";
 import { FallbackBanner } from "@/components/session/FallbackBanner";
 import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Screen } from "@/components/ui/screen";
+import { useMarkSessionOpen } from "@/hooks/use-mark-session-open";
 import { useRouteParam } from "@/hooks/use-route-param";
 import { useConnectionState, useServer, useSession } from "@/hooks/use-server";
 import { formatCount } from "@/lib/format";
@@ -32,11 +34,13 @@ function SessionTerminal({ sessionId }: { sessionId: string }): ReactNode {
   const [terminal] = useState(() => terminals.createTerminal(sessionId));
   const isEnded = useSelector(() => terminal.linkStatus$.get().state === "ended");
   const queuedKeyCount = useSelector(() => terminal.linkStatus$.get().queuedKeyCount);
+  const [isDictating, setIsDictating] = useState(false);
   const inputRef = useRef<TextInput>(null);
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   // In landscape, the keyboard leaves room for the header or for the terminal, but not for both.
   const isHeaderHidden = useIsCompactLandscape() && isKeyboardVisible;
   useFocusEffect(terminal.activate);
+  useMarkSessionOpen(sessionId);
 
   function showKeyboard(): void {
     // Android's back action hides the keyboard and leaves the field focused.
@@ -57,8 +61,15 @@ function SessionTerminal({ sessionId }: { sessionId: string }): ReactNode {
       {!isEnded && (
         <>
           <TerminalInput input={terminal.input} ref={inputRef} />
-          <KeyBar input={terminal.input} onShowKeyboard={showKeyboard} />
+          <KeyBar
+            input={terminal.input}
+            onDictate={() => setIsDictating(true)}
+            onShowKeyboard={showKeyboard}
+          />
         </>
+      )}
+      {isDictating && (
+        <DictationSheet onClose={() => setIsDictating(false)} onSend={terminal.input.insertText} />
       )}
       <LeaveGuard
         detail={`${formatCount(queuedKeyCount, "key")} you typed will be discarded.`}

@@ -6,7 +6,9 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { playSelectionHaptic } from "@/components/ui/haptics";
 import { IconButton } from "@/components/ui/icon-button";
+import { LinkSheet } from "@/components/ui/link-sheet";
 import { applyOpacity, colors, spacing } from "@/constants/theme";
+import { useCopyText } from "@/hooks/use-copy-text";
 import { useStores } from "@/hooks/use-stores";
 import type { Dimensions } from "@/lib/terminal/grid";
 import type { PageEvent } from "@/lib/terminal/page-messages";
@@ -14,7 +16,6 @@ import type { TerminalStore } from "@/state/terminal-store";
 
 import { terminalHtml } from "../../../dist/terminal/terminal-html";
 import { HistoryNotice } from "./HistoryNotice";
-import { LinkSheet } from "./LinkSheet";
 
 interface TerminalViewProps {
   terminal: TerminalStore;
@@ -24,7 +25,8 @@ interface TerminalViewProps {
 }
 
 export function TerminalView({ terminal, onTap, children }: TerminalViewProps): ReactNode {
-  const { adapters, settings, toasts } = useStores();
+  const { adapters, settings } = useStores();
+  const copyText = useCopyText();
   const { TerminalWebView } = adapters;
   const { linkStatus$, setLayout, page } = terminal;
   const { setWebView, receiveMessage, reload } = page;
@@ -34,10 +36,6 @@ export function TerminalView({ terminal, onTap, children }: TerminalViewProps): 
   const isFrozen = useSelector(() => !["live", "ended"].includes(linkStatus$.get().state));
   const [linkUrl, setLinkUrl] = useState<string>();
   const dimensionsRef = useRef<Dimensions>(undefined);
-
-  function copyText(text: string): void {
-    adapters.clipboard.setText(text).then(() => toasts.showToast("Copied"), toasts.showError);
-  }
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A covered screen can be laid out at zero size.
@@ -84,9 +82,7 @@ export function TerminalView({ terminal, onTap, children }: TerminalViewProps): 
         )}
         {children}
       </View>
-      {linkUrl && (
-        <LinkSheet onClose={() => setLinkUrl(undefined)} onCopy={copyText} url={linkUrl} />
-      )}
+      {linkUrl && <LinkSheet onClose={() => setLinkUrl(undefined)} url={linkUrl} />}
     </View>
   );
 }
