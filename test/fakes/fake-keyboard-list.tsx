@@ -4,7 +4,6 @@ import { useImperativeHandle } from "react";
 /** Stands in for KeyboardAwareLegendList. Without layout, it is always at its end. */
 export function FakeKeyboardList({ ref, data, renderItem, keyExtractor, ListHeaderComponent }) {
   useImperativeHandle(ref, () => ({
-    cancelScroll() {},
     getState: () => ({ listen: () => () => {} }),
     scrollToEnd: async () => {},
   }));

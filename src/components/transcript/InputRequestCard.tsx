@@ -12,12 +12,14 @@ import { colors, radius, spacing } from "@/constants/theme";
 import { useIsConnected, useServer } from "@/hooks/use-server";
 import { hasErrorCode } from "@/lib/protocol/api-error";
 import type { InputRequest } from "@/lib/protocol/records";
+import { getFirstChunk, type ChunkLimits } from "@/lib/transcript/text-chunks";
 import { isUnifiedDiff } from "@/lib/transcript/tool-output";
 
 import { CodeLines } from "./CodeLines";
 
 /** Two options share a row if both labels are at most this long. */
 const MAX_INLINE_LABEL_LENGTH = 12;
+const DETAIL_LIMITS: ChunkLimits = { maxLineCount: 100, maxLength: 10_000 };
 
 interface InputRequestCardProps {
   sessionId: string;
@@ -59,13 +61,7 @@ export function InputRequestCard({
           {question}
         </Text>
       </View>
-      {detail ? (
-        <ScrollView nestedScrollEnabled persistentScrollbar style={styles.detail} tabIndex={0}>
-          <View style={styles.detailContent}>
-            <CodeLines isDiff={isUnifiedDiff(detail)} text={detail} />
-          </View>
-        </ScrollView>
-      ) : null}
+      {detail ? <RequestDetail text={detail} /> : null}
       {options.length === 0 ? (
         <Text color="textSecondary" variant="caption">
           Type or dictate your answer below.
@@ -86,6 +82,25 @@ export function InputRequestCard({
         </View>
       )}
     </Card>
+  );
+}
+
+/** Wraps instead of scrolling sideways, so that no part of a command is out of sight. */
+function RequestDetail({ text }: { text: string }): ReactNode {
+  const preview = getFirstChunk(text, DETAIL_LIMITS);
+  return (
+    <>
+      <ScrollView nestedScrollEnabled persistentScrollbar style={styles.detail} tabIndex={0}>
+        <View style={styles.detailContent}>
+          <CodeLines isDiff={isUnifiedDiff(text)} text={preview} />
+        </View>
+      </ScrollView>
+      {preview.length < text.length && (
+        <Text color="warning" variant="caption">
+          This is only the start. Open the terminal to see all of it.
+        </Text>
+      )}
+    </>
   );
 }
 

@@ -8,7 +8,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { spacing } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useIsConnected, useServer } from "@/hooks/use-server";
+import { useIsConnected, useServer, useSession } from "@/hooks/use-server";
 import type { PendingReply } from "@/lib/transcript/pending-reply";
 import { getFirstChunk } from "@/lib/transcript/text-chunks";
 
@@ -33,9 +33,14 @@ export function PendingReplyMessage({ reply }: { reply: PendingReply }): ReactNo
   );
 }
 
-function FailureActions({ reply: { requestId, failure } }: { reply: PendingReply }): ReactNode {
+function FailureActions({
+  reply: { sessionId, requestId, failure },
+}: {
+  reply: PendingReply;
+}): ReactNode {
   const { replies } = useServer().transcripts;
   const isConnected = useIsConnected();
+  const session = useSession(sessionId);
   useAnnouncement(`Reply not sent. ${failure}`);
   return (
     <View style={styles.actions}>
@@ -45,7 +50,7 @@ function FailureActions({ reply: { requestId, failure } }: { reply: PendingReply
       </Text>
       <Button label="Edit" onPress={() => replies.moveToDraft(requestId)} variant="plainMuted" />
       <Button
-        isDisabled={!isConnected}
+        isDisabled={!isConnected || !session}
         label="Retry"
         onPress={() => replies.retryReply(requestId)}
         variant="plain"

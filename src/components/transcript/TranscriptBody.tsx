@@ -4,7 +4,8 @@ import { router } from "expo-router";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import Power from "lucide-react-native/icons/power";
 import { useRef, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { StyleSheet } from "react-native-unistyles";
 
 import { ConnectionBanner } from "@/components/servers/ConnectionBanner";
@@ -19,6 +20,9 @@ import { ReplyBox } from "./ReplyBox";
 import { getEntryRows, getTrailingRows } from "./transcript-rows";
 import { TranscriptList } from "./TranscriptList";
 import { TranscriptSkeleton } from "./TranscriptSkeleton";
+
+/** In a shorter window, banners and the keyboard together would leave no room for messages. */
+const MIN_BANNER_WINDOW_HEIGHT = 600;
 
 const ENDED_STATE = {
   icon: Power,
@@ -43,6 +47,9 @@ export function TranscriptBody({
   const isEnded = useSelector(() => projects.index$.get()?.sessions.has(sessionId) === false);
   const window = useSelector(transcript.window$.get);
   const pendingReplies = useSelector(transcripts.replies.pending$.get);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const isSpaceLimited =
+    useWindowDimensions().height < MIN_BANNER_WINDOW_HEIGHT && isKeyboardVisible;
   const listRef = useRef<LegendListRef>(null);
 
   const replies = pendingReplies.filter((reply) => reply.sessionId === sessionId);
@@ -79,9 +86,11 @@ export function TranscriptBody({
 
   return (
     <>
-      {isEnded && hasRows && <ScreenBanner {...ENDED_STATE} tone="neutral" />}
-      {!isEnded && (window || hasRows) && <SyncBanner transcript={transcript} />}
-      <FallbackBanner session={session} />
+      <View style={isSpaceLimited && styles.hidden}>
+        {isEnded && hasRows && <ScreenBanner {...ENDED_STATE} tone="neutral" />}
+        {!isEnded && (window || hasRows) && <SyncBanner transcript={transcript} />}
+        <FallbackBanner session={session} />
+      </View>
       <View style={styles.content}>{renderContent()}</View>
       <ReplyBox
         agentName={agentName}
@@ -99,5 +108,6 @@ function SyncBanner({ transcript }: { transcript: TranscriptStore }): ReactNode 
 }
 
 const styles = StyleSheet.create({
+  hidden: { display: "none" },
   content: { flex: 1 },
 });

@@ -19,15 +19,16 @@ export function useExpandedRows(listRef: RefObject<LegendListRef | null>): Expan
       if (expandedKeys.includes(key)) {
         return setExpandedKeys(expandedKeys.filter((other) => other !== key));
       }
-      // A list that follows its end would push the row's first line out of view.
-      listRef.current?.cancelScroll();
       expandingKeyRef.current = key;
       setExpandedKeys([...expandedKeys, key]);
     },
     handleRowResize({ index, itemKey }) {
       if (itemKey !== expandingKeyRef.current) return;
       expandingKeyRef.current = undefined;
-      void listRef.current?.scrollIndexIntoView({ index, animated: false });
+      const list = listRef.current;
+      // A list that follows its end is about to push the row's first line out of view.
+      if (list?.getState().isFollowingEnd) void list.scrollToIndex({ index, animated: false });
+      else void list?.scrollIndexIntoView({ index, animated: false });
     },
   };
 }
