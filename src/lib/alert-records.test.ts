@@ -87,6 +87,13 @@ test("counts an opened session again only after its next question", () => {
   expect(reconcileLists(opened, [createSession("a", "needsInput", 4)]).badgeCount).toBe(1);
 });
 
+test("returns the same records when nothing changed, so that they are not stored again", () => {
+  const step = { sessions: [waiting, createSession("b", "finished")], visibleSessionId: "a" };
+  const { records } = reconcileLists([createSession("removed", "finished")], step);
+
+  expect(reconcileLists({ ...step, previousRecords: records }).records).toBe(records);
+});
+
 test("keeps the records of at most 200 removed sessions", () => {
   const sessions = Array.from({ length: 201 }, (_, index) => createSession(`${index}`, "finished"));
 

@@ -26,6 +26,7 @@ interface ReconcileOptions {
 }
 
 interface Reconciliation {
+  /** Equals `previousRecords` by identity if nothing changed. */
   records: AlertRecord[];
   sessionsToNotify: AlertingSession[];
   sessionIdsToDismiss: string[];
@@ -46,7 +47,7 @@ export function reconcileAlerts({
   const records = (previousRecords ?? [])
     .filter(({ sessionId }) => !sessions.has(sessionId))
     .slice(-MAX_REMOVED_SESSION_RECORDS)
-    .map((record) => ({ ...record, hasBanner: false }));
+    .map((record) => (record.hasBanner ? { ...record, hasBanner: false } : record));
   const sessionsToNotify: AlertingSession[] = [];
   const bannerSessionIds = new Set<string>();
   let badgeCount = 0;
@@ -54,14 +55,14 @@ export function reconcileAlerts({
   for (const session of sessions.values()) {
     if (!isAlerting(session)) continue;
     const { id: sessionId, statusChangedAt } = session;
+    const isVisible = sessionId === visibleSessionId;
     let record = previousById.get(sessionId);
-    if (sessionId === visibleSessionId) {
-      record = { sessionId, statusChangedAt, hasBanner: false, isOpened: true };
-    } else if (record?.statusChangedAt !== statusChangedAt) {
-      const hasBanner = previousRecords !== undefined && shouldNotify(session);
+    if (record?.statusChangedAt !== statusChangedAt) {
+      const hasBanner = !isVisible && previousRecords !== undefined && shouldNotify(session);
       record = { sessionId, statusChangedAt, hasBanner, isOpened: false };
       if (hasBanner) sessionsToNotify.push(session);
     }
+    if (isVisible && !record.isOpened) record = { ...record, hasBanner: false, isOpened: true };
     records.push(record);
     if (record.hasBanner) bannerSessionIds.add(sessionId);
     if (session.status === "needsInput" && !record.isOpened) badgeCount += 1;
@@ -70,7 +71,15 @@ export function reconcileAlerts({
   const sessionIdsToDismiss = getBannerSessionIds(previousRecords).filter(
     (sessionId) => !bannerSessionIds.has(sessionId),
   );
-  return { records, sessionsToNotify, sessionIdsToDismiss, badgeCount };
+  const isUnchanged =
+    previousRecords?.length === records.length &&
+    records.every((record, index) => record === previousRecords[index]);
+  return {
+    records: isUnchanged ? previousRecords : records,
+    sessionsToNotify,
+    sessionIdsToDismiss,
+    badgeCount,
+  };
 }
 
 export function getBannerSessionIds(records: AlertRecord[] = []): string[] {

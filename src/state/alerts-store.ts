@@ -128,7 +128,7 @@ export function createAlertsStore({
       shouldNotify: (session) => shouldNotify(profileId, session),
     });
 
-    if (JSON.stringify(records) !== JSON.stringify(alerts.records)) {
+    if (records !== alerts.records) {
       alerts.records = records;
       // The records share a batch with the project cache, so a restart finds the two consistent.
       persistence.scheduleWrite(RECORDS_KEY, () => records);
