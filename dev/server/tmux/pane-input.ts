@@ -38,6 +38,6 @@ export function normalizePaste(text: string): string {
 }
 
 /** A pane that a desktop client has put in copy mode consumes input as commands. */
-function getExitModeCommand(paneId: string): TmuxCommand {
+export function getExitModeCommand(paneId: string): TmuxCommand {
   return ["copy-mode", "-q", "-t", paneId];
 }

@@ -7,10 +7,17 @@ export interface Pane {
   sessionId: string;
   paneId: string;
   tmuxSessionId: string;
-  title: string;
+  /** The title that a client set, or "". */
+  customTitle: string;
+  /** The title that the pane's program set, or "". */
+  programTitle: string;
+  /** The pane's name and its tmux target. */
+  defaultTitle: string;
   directory: string;
   activityTimeMs: number;
   isDead: boolean;
+  /** True once tmux knows how the process of a dead pane ended. */
+  hasExitStatus: boolean;
   /** The value of the `agent` pane option, or "" if it is not set. */
   agentOption: string;
 }
@@ -25,6 +32,7 @@ const FORMATS = {
     "#{?pane_current_path,#{pane_current_path},#{?pane_start_path,#{pane_start_path},#{session_path}}}",
   activitySeconds: "#{window_activity}",
   dead: "#{pane_dead}",
+  exitStatus: "#{pane_dead_status}#{pane_dead_signal}",
   customTitle: "#{@panehop-title}",
   agentOption: "#{@panehop-agent}",
   // tmux's defaults say nothing about a pane: a window is named by its command, a pane by the host.
@@ -80,10 +88,13 @@ function createPane(fields: PaneFields): Pane {
     sessionId,
     paneId,
     tmuxSessionId,
-    title: decodeOption(fields.customTitle) || `${name} · ${fields.target}`,
+    customTitle: decodeOption(fields.customTitle),
+    programTitle: fields.paneTitle,
+    defaultTitle: `${name} · ${fields.target}`,
     directory,
     activityTimeMs: Number(fields.activitySeconds) * 1000,
     isDead: fields.dead === "1",
+    hasExitStatus: fields.exitStatus !== "",
     agentOption: decodeOption(fields.agentOption),
   };
 }

@@ -1,10 +1,9 @@
-import { createEmitter, type Emitter } from "@/lib/emitter";
-import type { SessionRegistry } from "@/lib/host/session-registry";
+import type { SessionPatch, SessionRegistry } from "@/lib/host/session-registry";
 import { createTaskQueue } from "@/lib/host/task-queue";
 import { ApiError } from "@/lib/protocol/api-error";
 
 import { listPanes, type Pane } from "./pane-list";
-import { findProjectDirectory, getProjectId, getProjectName } from "./project-directory";
+import { findProjectDirectory, getPathId, getProjectName } from "./project-directory";
 import type { TmuxCli } from "./tmux-cli";
 
 /** Mirrors tmux's panes into the registry as sessions, grouped into projects. */
@@ -14,8 +13,6 @@ export interface PaneMonitor {
   /** Refreshes first, so that the pane id cannot belong to a newer tmux server. */
   getPane(sessionId: string): Promise<Pane>;
   getProjectDirectory(projectId: string): string;
-  /** Calls the listener after each refresh. */
-  subscribe: Emitter<Pane[]>["subscribe"];
   close(): Promise<void>;
 }
 
@@ -26,6 +23,9 @@ export interface PaneMonitorOptions {
   configuredDirectories: string[];
   /** The project that is listed when there is no other, so that a session can be created. */
   defaultDirectory: string;
+  /** Returns fields that replace those of a terminal session. */
+  getSessionFields(pane: Pane): SessionPatch | undefined;
+  onRefresh(panes: Pane[]): void;
   reportError(error: unknown): void;
 }
 
@@ -35,7 +35,6 @@ const POLL_INTERVAL_MS = 500;
 export function createPaneMonitor(options: PaneMonitorOptions): PaneMonitor {
   const { tmux, registry, configuredDirectories } = options;
   const enqueue = createTaskQueue();
-  const refreshes = createEmitter<Pane[]>();
   let directoryByProjectId = new Map<string, string>();
   let pollTimer = setTimeout(poll, POLL_INTERVAL_MS);
   let isClosed = false;
@@ -52,7 +51,7 @@ export function createPaneMonitor(options: PaneMonitorOptions): PaneMonitor {
     return enqueue(async () => {
       const panes = await listPanes(tmux);
       updateRegistry(panes);
-      refreshes.emit(panes);
+      options.onRefresh(panes);
       return panes;
     });
   }
@@ -63,12 +62,12 @@ export function createPaneMonitor(options: PaneMonitorOptions): PaneMonitor {
     const directoryByPane = new Map(panes.map((pane) => [pane, getDirectory(pane.directory)]));
     const directories = [...new Set([...configuredDirectories, ...directoryByPane.values()])];
     if (directories.length === 0) directories.push(getDirectory(options.defaultDirectory));
-    directoryByProjectId = new Map(directories.map((path) => [getProjectId(path), path]));
+    directoryByProjectId = new Map(directories.map((path) => [getPathId(path), path]));
 
     for (const [id, directory] of directoryByProjectId) {
       registry.setProject({ id, name: getProjectName(directory, directories) });
     }
-    for (const [pane, directory] of directoryByPane) updateSession(pane, getProjectId(directory));
+    for (const [pane, directory] of directoryByPane) updateSession(pane, getPathId(directory));
 
     const sessionIds = new Set(panes.map((pane) => pane.sessionId));
     const { projects, sessions } = registry.getProjectList();
@@ -76,13 +75,24 @@ export function createPaneMonitor(options: PaneMonitorOptions): PaneMonitor {
     for (const { id } of projects) if (!directoryByProjectId.has(id)) registry.removeProject(id);
   }
 
-  function updateSession({ sessionId: id, title, activityTimeMs }: Pane, projectId: string): void {
+  function updateSession(pane: Pane, projectId: string): void {
+    const { sessionId: id, activityTimeMs } = pane;
+    const title = pane.customTitle || pane.defaultTitle;
+    const fields = {
+      projectId,
+      kind: "terminal" as const,
+      title,
+      ...options.getSessionFields(pane),
+    };
     if (registry.findSession(id)) {
-      registry.updateSession(id, { projectId, title });
+      registry.updateSession(id, fields);
       registry.recordActivity(id, activityTimeMs);
     } else {
-      const lastActivityAt = new Date(activityTimeMs).toISOString();
-      registry.addSession({ id, projectId, kind: "terminal", title, lastActivityAt });
+      registry.addSession({
+        ...fields,
+        id,
+        lastActivityAt: new Date(activityTimeMs).toISOString(),
+      });
     }
   }
 
@@ -100,7 +110,6 @@ export function createPaneMonitor(options: PaneMonitorOptions): PaneMonitor {
       }
       return directory;
     },
-    subscribe: refreshes.subscribe,
     async close() {
       isClosed = true;
       clearTimeout(pollTimer);

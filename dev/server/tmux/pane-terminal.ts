@@ -25,6 +25,7 @@ export interface PaneTerminalOptions {
   /** Rejects if the pane no longer exists. */
   getTmuxSessionId(): Promise<string>;
   reportError(error: unknown): void;
+  onClose(): void;
 }
 
 interface Connection {
@@ -186,6 +187,7 @@ export function createPaneTerminal(options: PaneTerminalOptions): PaneTerminal {
       for (const commands of getKeyCommands(paneId, data)) await client.run(commands);
     },
     close() {
+      if (!isClosed) options.onClose();
       isClosed = true;
       clearTimeout(historyTimer);
       return disconnect();

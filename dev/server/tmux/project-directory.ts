@@ -21,8 +21,8 @@ export function findProjectDirectory(directory: string, configuredDirectories: s
   return directory;
 }
 
-export function getProjectId(projectDirectory: string): string {
-  return createHash("sha256").update(projectDirectory).digest("hex").slice(0, 16);
+export function getPathId(absolutePath: string): string {
+  return createHash("sha256").update(absolutePath).digest("hex").slice(0, 16);
 }
 
 /** Returns the directory's name, with its parent's name if another project has the same one. */

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { text } from "node:stream/consumers";
 
 /**
- * A tmux command as an argument vector. tmux expands formats and a trailing `;` in arguments, so
+ * A tmux command as an argument vector. tmux expands formats in many arguments, so
  * text from a client travels on standard input or encoded, never as an argument.
  */
 export type TmuxCommand = string[];
@@ -26,7 +26,7 @@ const NO_SERVER_PATTERN =
 export function createTmuxCli(socketPath: string | undefined): TmuxCli {
   // -u stops tmux from replacing non-ASCII characters when the locale is not UTF-8.
   const globalArguments = socketPath === undefined ? ["-u"] : ["-u", "-S", socketPath];
-  const env = getClientEnvironment();
+  const env = getChildEnvironment();
 
   function spawnClient(clientArguments: string[], cwd?: string): ChildProcessWithoutNullStreams {
     const child = spawn("tmux", [...globalArguments, ...clientArguments], { env, cwd });
@@ -38,7 +38,9 @@ export function createTmuxCli(socketPath: string | undefined): TmuxCli {
   return {
     spawnClient,
     async run(commands, { input, directory } = {}) {
-      const commandArguments = commands.flatMap((command) => [";", ...command]).slice(1);
+      const commandArguments = commands
+        .flatMap((command) => [";", ...command.map(escapeSeparator)])
+        .slice(1);
       const child = spawnClient(commandArguments, directory);
       child.stdin.end(input);
       const [output, errorOutput, [exitCode]] = await Promise.all([
@@ -52,13 +54,18 @@ export function createTmuxCli(socketPath: string | undefined): TmuxCli {
   };
 }
 
+/** tmux reads a trailing `;` in an argument as the end of the command. */
+function escapeSeparator(argument: string): string {
+  return argument.replace(/;$/, "\\;");
+}
+
 /** True if a command failed because the tmux server is not running or has no session. */
 export function isNoServerError(error: unknown): boolean {
   return error instanceof Error && NO_SERVER_PATTERN.test(error.message);
 }
 
-/** A tmux server that a client starts passes the client's environment to every shell. */
-function getClientEnvironment(): NodeJS.ProcessEnv {
+/** Omits the access token and npm's variables, which a new tmux server would pass to every shell. */
+export function getChildEnvironment(): NodeJS.ProcessEnv {
   const env = { ...process.env };
   for (const name of Object.keys(env)) {
     if (/^(PANEHOP|npm)_/.test(name)) delete env[name];

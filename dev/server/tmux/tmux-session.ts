@@ -1,0 +1,22 @@
+import { existsSync } from "node:fs";
+
+import { ApiError } from "@/lib/protocol/api-error";
+
+import { SESSION_ID_FORMAT } from "./pane-list";
+import type { TmuxCli, TmuxCommand } from "./tmux-cli";
+
+/**
+ * Starts a detached tmux session, and the tmux server if necessary, and resolves to the session id
+ * of its pane. No client sees the pane before `setupCommands` have run.
+ */
+export async function startTmuxSession(
+  tmux: TmuxCli,
+  directory: string,
+  sessionArguments: string[] = [],
+  setupCommands: TmuxCommand[] = [],
+): Promise<string> {
+  if (!existsSync(directory)) throw new ApiError("notFound", `${directory} no longer exists`);
+  // The directory is the client's own, because tmux would expand formats in the argument of -c.
+  const command = ["new-session", "-d", "-P", "-F", SESSION_ID_FORMAT, ...sessionArguments];
+  return (await tmux.run([command, ...setupCommands], { directory })).trim();
+}
