@@ -103,3 +103,9 @@ test("an agent's activity appears above the line being typed", async () => {
     /› Keep the old volume\n\n~\/payments-api main \$ git st\n$/,
   );
 });
+
+test("an agent's message wraps between words", async () => {
+  const phone = await attachPhone(demo.api, "webhook-retries", { columnCount: 44, rowCount: 30 });
+
+  expect(await phone.getScreen()).toContain("five times, and all\n  14 tests pass.");
+});
