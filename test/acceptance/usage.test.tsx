@@ -4,6 +4,8 @@ import { RefreshControl } from "react-native";
 
 import { pressTab, renderConnectedApp } from "../support/render-app";
 
+afterEach(() => jest.restoreAllMocks());
+
 function createAccount({ usedPercent = 40, resetMinuteCount = 30 } = {}) {
   const resetsAt = addMinutes(Date.now(), resetMinuteCount).toISOString();
   const windows = [{ name: "Daily", usedPercent, resetsAt }];
@@ -97,6 +99,7 @@ test("shows the cached accounts after an offline restart", async () => {
 
 test("keeps the accounts on screen when a refresh fails", async () => {
   const { server } = await renderConnectedApp();
+  jest.spyOn(console, "error").mockImplementation(() => {});
   jest.spyOn(server.api, "getAccounts").mockRejectedValue(new Error("usage provider is down"));
 
   await pressTab("Usage");

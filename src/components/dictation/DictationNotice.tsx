@@ -36,7 +36,7 @@ export function DictationNotice({
   const actionByRemedy: Record<Remedy, Action | undefined> = {
     record: { label: "Start", onPress: () => store.startRecording() },
     retry: { label: "Try again", onPress: () => store.startRecording() },
-    retryUpload: { label: "Retry", onPress: store.retryUpload },
+    retryUpload: { label: "Upload again", onPress: store.retryUpload },
     download: { label: "Download", onPress: store.downloadModel },
     openSettings: {
       label: "Open settings",

@@ -65,9 +65,6 @@ export function NewSessionScreen(): ReactNode {
       <FormLayout
         footer={
           <>
-            {state.type === "failed" && (
-              <Banner {...describeError(state.error)} icon={CircleX} tone="danger" />
-            )}
             <Button
               isDisabled={!(canCreate && form.hasAccount) && creatingKind !== "agent"}
               isLoading={creatingKind === "agent"}
@@ -82,6 +79,11 @@ export function NewSessionScreen(): ReactNode {
               variant="plainMuted"
             />
           </>
+        }
+        result={
+          state.type === "failed" && (
+            <Banner {...describeError(state.error)} icon={CircleX} tone="danger" />
+          )
         }
       >
         <AgentPicker
