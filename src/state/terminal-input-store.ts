@@ -43,13 +43,23 @@ export function createTerminalInputStore(options: TerminalInputOptions): Termina
     if (event.type === "rendered") isApplicationCursorMode = event.isApplicationCursorMode;
     // A swipe over a frozen screen is not queued.
     if (event.type === "wheel" && link.getStatus().state === "live") {
-      link.sendInput("keys", encodeWheel(event));
+      submitInput("keys", encodeWheel(event));
     }
   });
 
+  /** Local echo must see all input that the link accepts. */
+  function submitInput(kind: TerminalInput["kind"], data: string): InputResult {
+    const result = link.sendInput(kind, data);
+    if (result === "accepted") {
+      const { state, roundTripMs } = link.getStatus();
+      page.sendCommand({ type: "input", data, ...(state === "live" && { roundTripMs }) });
+    }
+    return result;
+  }
+
   /** Returns a sentence for the user if the input is refused. */
   function sendInput(kind: TerminalInput["kind"], data: string): string | undefined {
-    const result = link.sendInput(kind, data);
+    const result = submitInput(kind, data);
     if (result !== "accepted") return REFUSAL_MESSAGES[result];
     page.sendCommand({ type: "scrollToBottom" });
     return undefined;

@@ -1,5 +1,7 @@
 import type { Page } from "@playwright/test";
 
+import { startLinkSimulator } from "../../dev/link-simulator/link-simulator";
+import type { LinkProfile } from "../../dev/link-simulator/packet-queue";
 import { startServer } from "../../dev/server/server";
 import { createTmuxBackend } from "../../dev/server/tmux/tmux-backend";
 import { startTmux, type TestTmux } from "../support/tmux";
@@ -14,6 +16,8 @@ interface TerminalFixtures {
   tmux: TestTmux;
   /** A bash pane. */
   paneId: string;
+  /** A slow link in front of the server, set with `test.use`. */
+  linkProfile: LinkProfile | undefined;
   /** Adds the tmux server to the app, opens the pane and waits until it is live. */
   openPane: () => Promise<void>;
 }
@@ -26,15 +30,18 @@ export const test = appTest.extend<TerminalFixtures>({
     await tmux.close();
   },
   paneId: async ({ tmux }, provide) => provide(await tmux.createSession()),
-  async openPane({ page, tmux, paneId }, provide) {
+  linkProfile: [undefined, { option: true }],
+  async openPane({ page, tmux, paneId, linkProfile }, provide) {
     await tmux.run("rename-window", "-t", paneId, "shell");
     const token = crypto.randomUUID();
     const backend = await createTmuxBackend(tmux);
     const server = await startServer({ api: backend.api, token, port: 0 });
+    const link = linkProfile && (await startLinkSimulator(server.url, linkProfile));
     await provide(async () => {
-      await launchWithServer(page, { url: server.url, token });
+      await launchWithServer(page, { url: (link ?? server).url, token });
       await openTerminal(page, "shell · 0:0");
     });
+    await link?.close();
     await server.close();
     await backend.close();
   },
