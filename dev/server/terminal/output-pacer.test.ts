@@ -140,6 +140,17 @@ describe("flow control", () => {
     expect(getText().length).toBeLessThanOrEqual(2 * MIN_WINDOW_BYTES);
   });
 
+  test("spreads a window over time instead of sending it in one burst", () => {
+    const { frames, write } = createStartedFixture({
+      roundTripMs: 300,
+      encode: () => "x".repeat(800),
+    });
+
+    write(CHUNK.repeat(5));
+
+    expect(frames).toHaveLength(1);
+  });
+
   test("bounds unrendered bytes however well they compress", () => {
     const { writeRepeatedly, getText } = createStartedFixture({
       roundTripMs: 1,

@@ -4,7 +4,7 @@ import { createSendWindow } from "./send-window";
 
 /** Sustained output is coalesced for one round trip, within these limits. */
 const MIN_FRAME_INTERVAL_MS = 4;
-const MAX_FRAME_INTERVAL_MS = 500;
+const MAX_FRAME_INTERVAL_MS = 600;
 /** Frames that skip coalescing after input or a pause: an echo, a command's output and a prompt. */
 const BURST_FRAME_COUNT = 4;
 const MAX_FRAME_BYTES = 64 * 1024;

@@ -19,8 +19,6 @@ const INTERRUPT_KEY = "\x03";
 export interface SocketAttachment {
   receiveInput(message: InputMessage): Promise<void>;
   resize(size: TerminalSize): void;
-  /** Stops sending, and leaves it to the channel's next attach request or its close to detach. */
-  stop(): void;
   detach(): void;
 }
 
@@ -32,7 +30,7 @@ export function startSocketAttachment(
 ): SocketAttachment {
   const isCompressed = compression === TERMINAL_COMPRESSION;
   let request = initialRequest;
-  let phase: "active" | "stopped" | "detached" = "active";
+  let isDetached = false;
   let attachment: TerminalAttachment | undefined;
   let partialInput: { sequence: number; data: string } | undefined;
 
@@ -48,14 +46,14 @@ export function startSocketAttachment(
     requestSnapshot() {
       attachToChannel(undefined).catch((error: unknown) => {
         // Output has been skipped, so the client must attach again. An ended session has an event.
-        if (phase === "active" && toServerError(error).code !== "notFound") socket.disconnect(true);
+        if (!isDetached && toServerError(error).code !== "notFound") socket.disconnect(true);
       });
     },
   });
 
   attachToChannel(offset).then(
     ({ lastInputSequence }) => {
-      if (phase !== "active") return;
+      if (isDetached) return;
       socket.emit(EVENTS.terminalAttached, {
         attachmentId,
         lastInputSequence,
@@ -71,17 +69,12 @@ export function startSocketAttachment(
 
   async function attachToChannel(resumeOffset: number | undefined): Promise<TerminalAttachment> {
     attachment = await channel.attachTerminal({ ...request, offset: resumeOffset }, receiveFrame);
-    if (phase === "detached") attachment.detach();
+    if (isDetached) attachment.detach();
     return attachment;
   }
 
   function receiveFrame(frame: TerminalFrame): void {
-    if (phase === "active") pacer.push(frame);
-  }
-
-  function stop(): void {
-    phase = "stopped";
-    pacer.stop();
+    if (!isDetached) pacer.push(frame);
   }
 
   return {
@@ -104,10 +97,9 @@ export function startSocketAttachment(
       request = { ...request, ...size };
       attachment?.resize(size);
     },
-    stop,
     detach() {
-      stop();
-      phase = "detached";
+      isDetached = true;
+      pacer.stop();
       attachment?.detach();
     },
   };

@@ -17,16 +17,18 @@ export function registerTerminalHandlers(socket: Socket, channel: ServerChannel)
   let attachment: SocketAttachment | undefined;
 
   function attach(payload: unknown): void {
+    const previous = attachment;
     try {
       const message = parseRequest(attachMessageSchema, payload);
-      attachment?.stop();
       attachment = startSocketAttachment(socket, channel, message);
     } catch (error) {
-      detach();
+      attachment = undefined;
       const { code, message } = toServerError(error);
       const attachmentId = attachmentIdSchema.safeParse(payload).data?.attachmentId;
       socket.emit(EVENTS.terminalAttached, { attachmentId, error: { code, message } });
     }
+    // After the new request, so that attaching to the same terminal does not release its size.
+    previous?.detach();
   }
 
   function detach(): void {

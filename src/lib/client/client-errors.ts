@@ -9,6 +9,7 @@ import {
 // `describeError` shows the messages in this module to users.
 
 const MAX_SERVER_MESSAGE_LENGTH = 300;
+const NETWORK_ADVICE = "Check the address, and that this phone is on the right network or VPN.";
 
 export const errorBodySchema = z.object({ code: z.string(), message: z.string() });
 
@@ -25,8 +26,7 @@ export function createServerError(
 }
 
 /** `reason` is the platform's own text, such as a certificate or DNS failure. */
-export function createNetworkError(reason?: string): ApiError {
-  const advice = "Check the address, and that this phone is on the right network or VPN.";
+export function createNetworkError(reason?: string, advice = NETWORK_ADVICE): ApiError {
   return new ApiError("network", reason ? `${advice} (${reason})` : advice);
 }
 

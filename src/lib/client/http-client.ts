@@ -12,6 +12,8 @@ import {
 } from "./client-errors";
 
 export const REQUEST_TIMEOUT_MS = 10_000;
+const MULTICAST_NAME_ADVICE =
+  "Names that end in .local often don't work over a VPN or mobile data. Try the IP address.";
 
 export interface HttpRequest {
   method: string;
@@ -58,7 +60,9 @@ export function createHttpClient({ baseUrl, readToken, fetch }: HttpClientOption
         if (isAxiosError(error) && error.code === "ETIMEDOUT") {
           throw createTimeoutError(`${method} ${path}`, timeoutMs);
         }
-        throw createNetworkError(redactToken(getInnermostMessage(error), token));
+        const reason = redactToken(getInnermostMessage(error), token);
+        const isMulticastName = new URL(baseUrl).hostname.endsWith(".local");
+        throw createNetworkError(reason, isMulticastName ? MULTICAST_NAME_ADVICE : undefined);
       });
     if (response.status < 200 || response.status >= 300) throw createStatusError(response, token);
     return response.data;

@@ -80,6 +80,14 @@ describe("requests", () => {
     expect((await rejection).code).toBe("timeout");
   });
 
+  test("suggest an IP address when a .local name fails", async () => {
+    const fetch = () => Promise.reject(new Error("Unable to resolve host"));
+
+    const error = await getRejection(createApi("http://devbox.local", { fetch }).getHealth());
+
+    expect(error.message).toMatch(/IP address.*Unable to resolve host/);
+  });
+
   test("do not count a login page as a delivered reply", async () => {
     const { url } = await startStub({ body: "<html>Sign in</html>" });
 

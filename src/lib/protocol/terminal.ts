@@ -20,7 +20,7 @@ export const terminalAttachRequestSchema = terminalSizeSchema.extend({
 });
 
 export const terminalInputSchema = z.object({
-  /** Starts at 1 for each input stream. The server ignores a sequence that it has already applied. */
+  /** Rises within an input stream, with gaps. The server ignores one not above the last applied. */
   sequence: z.int().positive(),
   kind: z.enum(["keys", "paste"]),
   data: textSchema,
@@ -61,4 +61,8 @@ export interface TerminalAttachment {
   /** Reports that the frames up to `offset` are rendered, for flow control. */
   acknowledgeOutput(offset: number): void;
   detach(): void;
+}
+
+export function isSameSize(first: TerminalSize | undefined, second: TerminalSize): boolean {
+  return first?.columnCount === second.columnCount && first.rowCount === second.rowCount;
 }

@@ -1,12 +1,13 @@
 import type { Connection } from "@/lib/client/connection";
 import { hasErrorCode } from "@/lib/protocol/api-error";
 import type { ServerChannel } from "@/lib/protocol/server-api";
-import type {
-  TerminalAttachment,
-  TerminalAttachRequest,
-  TerminalFrame,
-  TerminalInput,
-  TerminalSize,
+import {
+  isSameSize,
+  type TerminalAttachment,
+  type TerminalAttachRequest,
+  type TerminalFrame,
+  type TerminalInput,
+  type TerminalSize,
 } from "@/lib/protocol/terminal";
 
 import type { InputQueue } from "./input-queue";
@@ -36,15 +37,13 @@ export interface LinkAttachment {
   channel: ServerChannel;
   sendQueuedInput(): void;
   resize(size: TerminalSize): void;
-  /** Stops without telling the server, for an attachment that a new request replaces. */
-  abandon(): void;
   stop(): void;
 }
 
 /** One attach request of a terminal link, from the request until its channel or the link ends it. */
 export function startLinkAttachment(options: LinkAttachmentOptions): LinkAttachment {
   const { connection, channel, queue, request } = options;
-  let phase: "active" | "abandoned" | "stopped" = "active";
+  let isActive = true;
   let attachment: TerminalAttachment | undefined;
   let size: TerminalSize = request;
   let renderedOffset: number | undefined;
@@ -57,7 +56,7 @@ export function startLinkAttachment(options: LinkAttachmentOptions): LinkAttachm
   const isConnected = connection.getStatus().state === "connected";
   watchRequest(channel.attachTerminal(request, receiveFrame), isConnected).then(
     handleAttached,
-    (error: unknown) => phase === "active" && options.onError(error),
+    (error: unknown) => isActive && options.onError(error),
   );
 
   /** Probes the connection while a request is unanswered, and samples the round-trip time. */
@@ -67,11 +66,11 @@ export function startLinkAttachment(options: LinkAttachmentOptions): LinkAttachm
     probeTimer ??= setInterval(probeConnection, PROBE_DELAY_MS);
     try {
       const value = await response;
-      if (isTimed && phase === "active") options.onRoundTrip(Date.now() - startedAt);
+      if (isTimed && isActive) options.onRoundTrip(Date.now() - startedAt);
       return value;
     } finally {
       clearInterval(probeTimer);
-      const isWaiting = --unansweredCount > 0 && phase === "active";
+      const isWaiting = --unansweredCount > 0 && isActive;
       probeTimer = isWaiting ? setInterval(probeConnection, PROBE_DELAY_MS) : undefined;
     }
   }
@@ -81,8 +80,7 @@ export function startLinkAttachment(options: LinkAttachmentOptions): LinkAttachm
   }
 
   function handleAttached(result: TerminalAttachment): void {
-    if (phase === "stopped") return result.detach();
-    if (phase === "abandoned") return;
+    if (!isActive) return result.detach();
     attachment = result;
     if (!isSameSize(size, request)) attachment.resize(size);
     if (renderedOffset !== undefined) attachment.acknowledgeOutput(renderedOffset);
@@ -94,14 +92,14 @@ export function startLinkAttachment(options: LinkAttachmentOptions): LinkAttachm
 
   function receiveFrame(frame: TerminalFrame): void {
     isSkippingFrames ||= unrenderedByteCount > MAX_UNRENDERED_BYTES;
-    if (phase !== "active" || isSkippingFrames) return;
+    if (!isActive || isSkippingFrames) return;
     const { offset, data } = frame;
     const byteCount = data.length;
     unrenderedByteCount += byteCount;
     void options.onFrame(frame).then(() => {
       unrenderedByteCount -= byteCount;
       renderedOffset = offset;
-      if (phase !== "active") return;
+      if (!isActive) return;
       attachment?.acknowledgeOutput(offset);
       if (isSkippingFrames && unrenderedByteCount === 0) options.onFramesSkipped();
     });
@@ -111,8 +109,8 @@ export function startLinkAttachment(options: LinkAttachmentOptions): LinkAttachm
     if (!attachment) return;
     for (const input of queue.takeUnsentInputs()) {
       watchRequest(attachment.sendInput(input), input.data.length <= MAX_TIMED_INPUT_LENGTH).then(
-        () => phase === "active" && queue.acknowledge(input.sequence),
-        (error: unknown) => phase === "active" && handleInputError(input, error),
+        () => isActive && queue.acknowledge(input.sequence),
+        (error: unknown) => isActive && handleInputError(input, error),
       );
     }
   }
@@ -127,11 +125,6 @@ export function startLinkAttachment(options: LinkAttachmentOptions): LinkAttachm
     options.onInputLost();
   }
 
-  function end(finalPhase: "abandoned" | "stopped"): void {
-    phase = finalPhase;
-    clearInterval(probeTimer);
-  }
-
   return {
     channel,
     sendQueuedInput,
@@ -139,14 +132,10 @@ export function startLinkAttachment(options: LinkAttachmentOptions): LinkAttachm
       if (!isSameSize(size, nextSize)) attachment?.resize(nextSize);
       size = nextSize;
     },
-    abandon: () => end("abandoned"),
     stop() {
-      end("stopped");
+      isActive = false;
+      clearInterval(probeTimer);
       attachment?.detach();
     },
   };
-}
-
-function isSameSize(first: TerminalSize, second: TerminalSize): boolean {
-  return first.columnCount === second.columnCount && first.rowCount === second.rowCount;
 }

@@ -87,8 +87,7 @@ export function createTerminalLink(options: TerminalLinkOptions): TerminalLink {
     clearTimeout(retryTimer);
     const channel = connection.getChannel();
     if (!channel || !size) return;
-    // The new request replaces the old one on the server. A detach would release the size first.
-    attachment?.abandon();
+    const previous = attachment;
     attachment = startLinkAttachment({
       connection,
       channel,
@@ -111,6 +110,8 @@ export function createTerminalLink(options: TerminalLinkOptions): TerminalLink {
       onFramesSkipped: requestSnapshot,
       onError: handleAttachmentError,
     });
+    // After the new request has replaced it, because an earlier detach would release the size.
+    previous?.stop();
   }
 
   function handleAttachmentError(error: unknown): void {
