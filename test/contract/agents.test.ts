@@ -124,6 +124,16 @@ describe.each(SCRIPTED_SERVERS)("$name", ({ start }) => {
       expect(server.demo.getSession(AGENT_ID)).toEqual(session);
     });
 
+    test("a reply is refused while a question requires the terminal", async () => {
+      const inputRequest = { id: "trust", question: "Trust?", options: [], requiresTerminal: true };
+      server.demo.updateSession(AGENT_ID, { status: "needsInput", inputRequest });
+
+      await expect(sendReply("yes")).rejects.toMatchObject({
+        code: "conflict",
+        message: expect.stringContaining("terminal"),
+      });
+    });
+
     test("a refused reply can be sent again with its requestId", async () => {
       askQuestion("question");
       await expect(sendReply("Then deploy")).rejects.toMatchObject({ code: "conflict" });

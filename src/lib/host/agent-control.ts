@@ -33,8 +33,12 @@ export function createAgentControl(registry: SessionRegistry, backend: Backend):
     sendReply: (sessionId, request) =>
       runReplyOnce(JSON.stringify([sessionId, request.requestId]), () =>
         run(sessionId, async ({ inputRequest }) => {
+          // The app shows these two messages to the user.
+          if (inputRequest?.requiresTerminal) {
+            throw new ApiError("conflict", "Answer the agent's question in the terminal first.");
+          }
           if (inputRequest?.options.length) {
-            throw new ApiError("conflict", `input request "${inputRequest.id}" needs an answer`);
+            throw new ApiError("conflict", "Answer the agent's question first.");
           }
           await backend.sendReply(sessionId, request);
         }),

@@ -24,9 +24,9 @@ export interface Backend {
   /** The host removes the session from the registry afterwards. */
   endSession(sessionId: string): Promise<void>;
   /**
-   * Called only for an agent session that has no pending input request with options. The backend
-   * appends the user entry with `request.requestId`. Replies, answers and interrupts of one session
-   * never overlap.
+   * Called only for an agent session that has no pending input request, or a free-text one. The
+   * backend appends the user entry with `request.requestId`. Replies, answers and interrupts of one
+   * session never overlap.
    */
   sendReply(sessionId: string, request: ReplyRequest): Promise<void>;
   /** Called only for the pending input request. If it is still pending afterwards, the host sets `running`. */

@@ -1,5 +1,5 @@
 import { ApiError } from "@/lib/protocol/api-error";
-import type { TerminalFrame, TerminalSize } from "@/lib/protocol/terminal";
+import { isSameSize, type TerminalFrame, type TerminalSize } from "@/lib/protocol/terminal";
 
 import type { BackendTerminal, TerminalListener } from "./backend";
 import { createOutputLog } from "./output-log";
@@ -149,8 +149,4 @@ export function createSharedTerminal(
       enqueue(async () => backendTerminal?.close()).catch(reportError);
     },
   };
-}
-
-function isSameSize(left: TerminalSize | undefined, right: TerminalSize): boolean {
-  return left?.columnCount === right.columnCount && left.rowCount === right.rowCount;
 }

@@ -2,7 +2,11 @@ import type { TerminalAttachRequest, TerminalFrame } from "@/lib/protocol/termin
 
 import { createDeferred, createFakeBackendHost } from "../../../test/fakes/fake-backend";
 import { MAX_RESUMABLE_BYTES } from "./output-log";
-import { MAX_INPUT_STREAM_COUNT, RESUME_TIMEOUT_MS } from "./terminal-host";
+import {
+  MAX_IDLE_TERMINAL_COUNT,
+  MAX_INPUT_STREAM_COUNT,
+  RESUME_TIMEOUT_MS,
+} from "./terminal-host";
 
 const PHONE_SIZE = { columnCount: 50, rowCount: 40 };
 const DESKTOP_SIZE = { columnCount: 180, rowCount: 50 };
@@ -261,6 +265,20 @@ describe("lifetime", () => {
     await jest.advanceTimersByTimeAsync(RESUME_TIMEOUT_MS);
 
     expect(host.terminal.close).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    [MAX_IDLE_TERMINAL_COUNT, 0],
+    [100, 100 - MAX_IDLE_TERMINAL_COUNT],
+  ])("after %i sessions were viewed in turn, %i terminals are closed", async (count, expected) => {
+    for (let index = 0; index < count; index++) {
+      const id = String(index);
+      host.registry.addSession({ id, projectId: "project", kind: "terminal", title: id });
+      (await attach({ sessionId: id })).detach();
+    }
+    await flushTasks();
+
+    expect(host.terminal.close).toHaveBeenCalledTimes(expected);
   });
 
   test("opens the terminal again after a failed attempt", async () => {

@@ -14,6 +14,8 @@ import { createSharedTerminal, type SharedTerminal, type Viewer } from "./shared
 
 /** How long output is logged after the last client left. A later attach gets a snapshot. */
 export const RESUME_TIMEOUT_MS = 5 * 60_000;
+/** A terminal without clients still holds its log and a backend resource, such as a tmux process. */
+export const MAX_IDLE_TERMINAL_COUNT = 10;
 export const MAX_INPUT_STREAM_COUNT = 1000;
 
 /** An attachment that can be ended before it is ready. */
@@ -32,33 +34,42 @@ export interface TerminalHost {
   close(): void;
 }
 
-interface OpenTerminal {
-  terminal: SharedTerminal;
-  closeTimer?: ReturnType<typeof setTimeout>;
-}
-
 /** Opens terminals on demand, and applies each input of each input stream once. */
 export function createTerminalHost(backend: Backend): TerminalHost {
-  const openTerminals = new Map<string, OpenTerminal>();
+  const terminals = new Map<string, SharedTerminal>();
+  /** The close timers of terminals that have no viewer, longest idle first. */
+  const idleTimers = new Map<string, ReturnType<typeof setTimeout>>();
   const inputStreams = createLruMap<{ lastSequence: number }>(MAX_INPUT_STREAM_COUNT);
 
-  function getOpenTerminal(sessionId: string): OpenTerminal {
-    const open = openTerminals.get(sessionId) ?? {
-      terminal: createSharedTerminal(
+  function acquireTerminal(sessionId: string): SharedTerminal {
+    cancelIdleTimer(sessionId);
+    const terminal =
+      terminals.get(sessionId) ??
+      createSharedTerminal(
         (listener) => backend.openTerminal(sessionId, listener),
         (error) => backend.reportError(error),
-      ),
-    };
-    clearTimeout(open.closeTimer);
-    openTerminals.set(sessionId, open);
-    return open;
+      );
+    terminals.set(sessionId, terminal);
+    return terminal;
+  }
+
+  function startIdleTimer(sessionId: string): void {
+    idleTimers.set(
+      sessionId,
+      setTimeout(() => closeTerminal(sessionId), RESUME_TIMEOUT_MS),
+    );
+    Array.from(idleTimers.keys()).slice(0, -MAX_IDLE_TERMINAL_COUNT).forEach(closeTerminal);
+  }
+
+  function cancelIdleTimer(sessionId: string): void {
+    clearTimeout(idleTimers.get(sessionId));
+    idleTimers.delete(sessionId);
   }
 
   function closeTerminal(sessionId: string): void {
-    const open = openTerminals.get(sessionId);
-    clearTimeout(open?.closeTimer);
-    open?.terminal.close();
-    openTerminals.delete(sessionId);
+    cancelIdleTimer(sessionId);
+    terminals.get(sessionId)?.close();
+    terminals.delete(sessionId);
   }
 
   const attach: TerminalHost["attach"] = (channelId, request, onFrame) => {
@@ -68,8 +79,7 @@ export function createTerminalHost(backend: Backend): TerminalHost {
     const stream = knownStream ?? { lastSequence: 0 };
     inputStreams.set(streamKey, stream);
 
-    const open = getOpenTerminal(sessionId);
-    const { terminal } = open;
+    const terminal = acquireTerminal(sessionId);
     const size = { columnCount, rowCount };
     const viewer: Viewer = { inputStreamId, channelId, onFrame, size, state: "attaching" };
 
@@ -82,8 +92,7 @@ export function createTerminalHost(backend: Backend): TerminalHost {
     function detach(): void {
       if (terminal.findViewer(inputStreamId) !== viewer) return;
       terminal.removeViewer(viewer);
-      if (terminal.hasViewers()) return;
-      open.closeTimer = setTimeout(() => closeTerminal(sessionId), RESUME_TIMEOUT_MS);
+      if (!terminal.hasViewers()) startIdleTimer(sessionId);
     }
 
     const sendInput: TerminalAttachment["sendInput"] = async (input) => {
@@ -122,7 +131,7 @@ export function createTerminalHost(backend: Backend): TerminalHost {
     attach,
     closeTerminal,
     close() {
-      for (const sessionId of openTerminals.keys()) closeTerminal(sessionId);
+      for (const sessionId of terminals.keys()) closeTerminal(sessionId);
     },
   };
 }

@@ -26,6 +26,8 @@ const inputRequestSchema = z.object({
   detail: z.string().optional(),
   /** The first option is the primary one. Empty if the question takes a free-text reply. */
   options: z.array(z.object({ id: idSchema, label: z.string() })),
+  /** True if only the terminal can answer the question. `options` is then empty, and a reply is refused. */
+  requiresTerminal: z.boolean().optional(),
 });
 
 export const sessionSchema = z.object({
