@@ -30,6 +30,17 @@ test("does not take a completion for the echo of a password typed after it", () 
   expect(terminal.getTypedText()).toBe("");
 });
 
+test("recovers from taking a completion for an echo on its own line", () => {
+  const terminal = createEchoTerminal();
+  terminal.print(`${PROMPT}sudo l`);
+  terminal.type("\t s");
+  terminal.print("s");
+  terminal.type("\rsecret");
+  terminal.print(" ");
+  terminal.print("s");
+  expect(terminal.getTypedText()).toBe("");
+});
+
 test("does not trust a prompt while a second command is in flight", () => {
   const terminal = createTrustedTerminal();
   terminal.type("\r\x1b[A\r");

@@ -39,6 +39,9 @@ interface PendingKey extends Key {
   sent?: { time: number; rowIndex: number; editorStartCount: number };
 }
 
+/** Stands for the cause of a change that no pending key explains. */
+const UNEXPLAINED_EDIT: PendingKey = { ...UNKNOWN_KEY, kind: "edit" };
+
 /** The line that will receive the first pending key, and is expected to echo it. */
 interface EchoingLine {
   promptLength: number;
@@ -88,9 +91,11 @@ export function createLocalEcho(initialLine: CursorLine, onExpire: () => void): 
     const keyCount = listStates(current).findIndex(
       (state) => state.length === cells.length && hasCellsAt(cells, state, 0),
     );
-    const isExpected = keyCount !== -1 && isSameRow(line, next);
+    const isSameLine = isSameRow(line, next);
     line = next;
-    if (!isExpected) stopPredicting();
+    // The echo of keys that were confirmed by mistake may still arrive.
+    if (isSameLine && keyCount === -1) pendingKeys.unshift(UNEXPLAINED_EDIT);
+    if (!isSameLine || keyCount === -1) stopPredicting();
     else if (keyCount > 0) confirmKeys(keyCount, current.promptLength);
   }
 
@@ -189,7 +194,7 @@ function getAppendedCells(before: CursorLine, after: CursorLine): Cells | undefi
 /** True if Tab or the history may have printed text that matches a key from another line. */
 function mayMatchOtherLine(keys: PendingKey[], keyCount: number): boolean {
   const mayPrintText = ({ kind, sent }: PendingKey): boolean =>
-    sent !== undefined && (kind === "edit" || kind === "unknown");
+    kind === "edit" || (kind === "unknown" && sent !== undefined);
   const hasSubmit = keys.some(({ kind }) => kind === "submit");
   return keys.slice(hasSubmit ? 0 : keyCount).some(mayPrintText);
 }
