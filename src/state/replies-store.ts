@@ -5,11 +5,7 @@ import { createTaskQueue } from "@/lib/host/task-queue";
 import { hasErrorCode } from "@/lib/protocol/api-error";
 import { getByteLength, MAX_TEXT_BYTES } from "@/lib/protocol/limits";
 import type { TranscriptEntry } from "@/lib/protocol/records";
-import {
-  isEntryOfReply,
-  pendingReplySchema,
-  type PendingReply,
-} from "@/lib/transcript/pending-reply";
+import { pendingReplySchema, type PendingReply } from "@/lib/transcript/pending-reply";
 
 import type { DraftsStore } from "./drafts-store";
 import type { ProjectsStore } from "./projects-store";
@@ -121,10 +117,7 @@ export function createRepliesStore(
     },
     moveToDraft,
     confirmReplies(entries) {
-      for (const entry of entries) {
-        const reply = pending$.peek().find((candidate) => isEntryOfReply(entry, candidate));
-        retainReplies((other) => other !== reply);
-      }
+      retainReplies(({ requestId }) => !entries.some((entry) => entry.requestId === requestId));
     },
     retainReplies,
   };

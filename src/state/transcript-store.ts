@@ -15,6 +15,9 @@ import type { ServerContext } from "./server-context";
 import type { TranscriptCache } from "./transcript-cache";
 import { createValue, type ReadonlyValue } from "./value";
 
+/** Live entries are appended in batches. A longer interval renders less often and shows them later. */
+const APPEND_INTERVAL_MS = 100;
+
 type OlderPageState = "idle" | "loading" | "failed";
 
 /** One open transcript. It follows the server until it is disposed of. */
@@ -43,14 +46,22 @@ export function createTranscriptStore(
   const window$ = createValue(cached?.window);
   const syncedAt$ = createValue(cached?.syncedAt);
   const olderPageState$ = createValue<OlderPageState>("idle");
+  let pageSize = PAGE_SIZE;
   /** True while events continue the window without a gap. */
   let isLive = false;
-  let hasBeenLive = false;
-  /** The entries that arrived as events during the current catch-up request. */
+  let hasReceivedPage = false;
+  /** Entries from events, which wait for the current catch-up request or for `appendTimer`. */
   let bufferedEntries: TranscriptEntry[] = [];
+  let appendTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function fetchPage(cursor: { before?: string; after?: string } = {}): Promise<TranscriptPage> {
-    return request((api) => api.getTranscript(sessionId, { ...cursor, limit: PAGE_SIZE }));
+  async function fetchPage(cursor?: { before?: string; after?: string }): Promise<TranscriptPage> {
+    try {
+      return await request((api) => api.getTranscript(sessionId, { ...cursor, limit: pageSize }));
+    } catch (error) {
+      // On a slow link, a page of long entries would exceed the timeout on every retry.
+      if (hasErrorCode(error, "timeout")) pageSize = Math.ceil(pageSize / 5);
+      throw error;
+    }
   }
 
   function setNewestWindow(window: EntryWindow): void {
@@ -67,6 +78,13 @@ export function createTranscriptStore(
     setNewestWindow(appendEntries(window, entries));
   }
 
+  function flushBufferedEntries(): void {
+    appendTimer = undefined;
+    if (!isLive || bufferedEntries.length === 0) return;
+    append(bufferedEntries.splice(0));
+    appendTimer = setTimeout(flushBufferedEntries, APPEND_INTERVAL_MS);
+  }
+
   /** Resolves to undefined if the window cannot be continued and must be replaced. */
   async function fetchFollowingPage(): Promise<TranscriptPage | undefined> {
     const entries = window$.peek()?.entries ?? [];
@@ -75,7 +93,7 @@ export function createTranscriptStore(
     try {
       const page = await fetchPage({ after });
       // A stale cache is skipped. After a reconnect the gap is filled, which keeps the scroll offset.
-      return page.hasMore && !hasBeenLive ? undefined : page;
+      return page.hasMore && !hasReceivedPage ? undefined : page;
     } catch (error) {
       if (hasErrorCode(error, "notFound")) return undefined;
       throw error;
@@ -87,6 +105,7 @@ export function createTranscriptStore(
     const followingPage = await fetchFollowingPage();
     const page = followingPage ?? (await fetchPage());
     if (!isLatest()) return;
+    hasReceivedPage = true;
     if (followingPage) {
       append(page.entries);
       if (page.hasMore && page.entries.length > 0) await catchUp(isLatest);
@@ -103,19 +122,20 @@ export function createTranscriptStore(
     await Promise.all([connection.getChannel()?.attachTranscript(sessionId), catchUp(isLatest)]);
     if (isLatest()) await catchUp(isLatest);
     if (!isLatest()) return;
-    append(bufferedEntries);
-    bufferedEntries = [];
-    isLive = hasBeenLive = true;
+    append(bufferedEntries.splice(0));
+    isLive = true;
   });
 
   const unsubscribeFromEvents = connection.subscribeToEvents((event) => {
     if (event.type !== EVENTS.transcriptAppended || event.entry.sessionId !== sessionId) return;
-    if (isLive) append([event.entry]);
-    else bufferedEntries.push(event.entry);
+    bufferedEntries.push(event.entry);
+    if (appendTimer === undefined) flushBufferedEntries();
   });
 
   const unsubscribeFromStatus = connection.subscribeToStatus(({ state, lastHeardAt = 0 }) => {
-    if (state === "connected" || !isLive) return;
+    if (state === "connected") return;
+    pageSize = PAGE_SIZE;
+    if (!isLive) return;
     isLive = false;
     syncedAt$.set(Math.max(lastHeardAt, syncedAt$.peek() ?? 0));
   });
@@ -145,6 +165,7 @@ export function createTranscriptStore(
     loadOlderPage,
     dispose() {
       refresher.dispose();
+      clearTimeout(appendTimer);
       unsubscribeFromEvents();
       unsubscribeFromStatus();
       connection.getChannel()?.detachTranscript(sessionId);

@@ -1,5 +1,5 @@
 import ImageOff from "lucide-react-native/icons/image-off";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import {
   EnrichedMarkdownText,
   type MarkdownRenderers,
@@ -8,7 +8,6 @@ import {
 import { StyleSheet } from "react-native-unistyles";
 
 import { Icon } from "@/components/ui/icon";
-import { LinkSheet } from "@/components/ui/link-sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { colors, radius, sizes, spacing } from "@/constants/theme";
@@ -20,34 +19,34 @@ import { MARKDOWN_STYLE } from "./markdown-style";
 /** Agents write "$HOME and $PATH", which is not mathematics, and mean their line breaks. */
 const PARSER_FLAGS: Md4cFlags = { latexMath: false, hardSoftBreaks: true, admonitions: false };
 
-/** Renders an agent's Markdown without requesting any URL in it. */
-export function Markdown({ source }: { source: string }): ReactNode {
-  const [linkUrl, setLinkUrl] = useState<string>();
+interface MarkdownProps {
+  source: string;
+  onLinkPress: (url: string) => void;
+}
 
+/** Renders an agent's Markdown without requesting any URL in it. */
+export function Markdown({ source, onLinkPress }: MarkdownProps): ReactNode {
   const renderers: MarkdownRenderers = {
     code: ({ code, language }) => <CodeBlock code={code} language={language} />,
     image: ({ altText, url }) => (
-      <MediaLink label={altText || "Image"} onPress={() => setLinkUrl(url)} />
+      <MediaLink label={altText || "Image"} onPress={() => onLinkPress(url)} />
     ),
-    video: ({ url }) => <MediaLink label="Video" onPress={() => setLinkUrl(url)} />,
+    video: ({ url }) => <MediaLink label="Video" onPress={() => onLinkPress(url)} />,
   };
 
   return (
-    <>
-      <EnrichedMarkdownText
-        enableLinkPreview={false}
-        enableTaskListItemToggle={false}
-        flavor="github"
-        markdown={escapeHiddenText(source)}
-        markdownStyle={MARKDOWN_STYLE}
-        md4cFlags={PARSER_FLAGS}
-        onLinkLongPress={({ url }) => setLinkUrl(url)}
-        onLinkPress={({ url }) => setLinkUrl(url)}
-        renderers={renderers}
-        resolveImageSource={() => ({ uri: "" })}
-      />
-      {linkUrl !== undefined && <LinkSheet onClose={() => setLinkUrl(undefined)} url={linkUrl} />}
-    </>
+    <EnrichedMarkdownText
+      enableLinkPreview={false}
+      enableTaskListItemToggle={false}
+      flavor="github"
+      markdown={escapeHiddenText(source)}
+      markdownStyle={MARKDOWN_STYLE}
+      md4cFlags={PARSER_FLAGS}
+      onLinkLongPress={({ url }) => onLinkPress(url)}
+      onLinkPress={({ url }) => onLinkPress(url)}
+      renderers={renderers}
+      resolveImageSource={() => ({ uri: "" })}
+    />
   );
 }
 

@@ -12,7 +12,7 @@ import { MessageBubble } from "./MessageBubble";
 
 // Higher limits show more of a message inline, and lengthen the task that lays out its row.
 export const USER_MESSAGE_LIMITS: ChunkLimits = { maxLineCount: 30, maxLength: 2000 };
-const AGENT_MESSAGE_LIMITS: ChunkLimits = { maxLineCount: 200, maxLength: 10_000 };
+const AGENT_MESSAGE_LIMITS: ChunkLimits = { maxLineCount: 120, maxLength: 10_000 };
 
 interface MessageProps {
   entry: WindowEntry;
@@ -31,16 +31,23 @@ export function UserMessage({ entry, isFirst }: MessageProps): ReactNode {
   );
 }
 
+interface AgentMessageProps extends MessageProps {
+  agentName: string;
+  onLinkPress: (url: string) => void;
+}
+
 export function AgentMessage({
   entry,
   isFirst,
   agentName,
-}: MessageProps & { agentName: string }): ReactNode {
+  onLinkPress,
+}: AgentMessageProps): ReactNode {
   const caption = useCaption(entry, isFirst ? agentName : undefined);
   const preview = getFirstChunk(entry.text, AGENT_MESSAGE_LIMITS);
   return (
     <MessageBubble author="agent" caption={caption} text={entry.text}>
-      <Markdown source={preview} />
+      {/* The key keeps a recycled row from inheriting a scroll offset or a selection. */}
+      <Markdown key={entry.id} onLinkPress={onLinkPress} source={preview} />
       <EntryOverflow entry={entry} isClipped={preview.length < entry.text.length} />
     </MessageBubble>
   );

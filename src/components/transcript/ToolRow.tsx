@@ -63,7 +63,7 @@ export function ToolRow({ entry, isFirst, isLast, isExpanded, onToggle }: ToolRo
           )}
           <Icon color="textSecondary" size={14} source={isExpanded ? ChevronDown : ChevronRight} />
         </Touchable>
-        {isExpanded && <ToolOutput entry={entry} isDiff={isDiff} />}
+        {isExpanded && <ToolOutput entry={entry} isDiff={isDiff} key={entry.id} />}
       </View>
     </View>
   );

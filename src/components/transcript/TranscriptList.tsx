@@ -3,6 +3,7 @@ import type { LegendListRef } from "@legendapp/list/react-native";
 import { useEffect, useState, type ReactNode, type RefObject } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { LinkSheet } from "@/components/ui/link-sheet";
 import { LIST_KEYBOARD_PROPS } from "@/components/ui/list";
 import { spacing } from "@/constants/theme";
 import { useIsConnected, useSession } from "@/hooks/use-server";
@@ -15,7 +16,7 @@ import { PendingReplyMessage } from "./PendingReplyMessage";
 import { ScrollToEndButton } from "./ScrollToEndButton";
 import { StatusRow } from "./StatusRow";
 import { ToolRow } from "./ToolRow";
-import type { TranscriptRow } from "./transcript-rows";
+import { areRowsEqual, type TranscriptRow } from "./transcript-rows";
 import { useExpandedRows } from "./use-expanded-rows";
 import { useIsRequestArmed } from "./use-is-request-armed";
 
@@ -39,6 +40,7 @@ export function TranscriptList({
   const inputRequest = useSession(sessionId)?.inputRequest;
   const isRequestArmed = useIsRequestArmed(inputRequest?.id);
   const { expandedKeys, toggleRow, handleRowResize } = useExpandedRows(listRef);
+  const [linkUrl, setLinkUrl] = useState<string>();
   const [isNearEnd, setIsNearEnd] = useState(true);
 
   useEffect(
@@ -51,7 +53,14 @@ export function TranscriptList({
       case "user":
         return <UserMessage entry={row.entry} isFirst={row.isFirst} />;
       case "agent":
-        return <AgentMessage agentName={agentName} entry={row.entry} isFirst={row.isFirst} />;
+        return (
+          <AgentMessage
+            agentName={agentName}
+            entry={row.entry}
+            isFirst={row.isFirst}
+            onLinkPress={setLinkUrl}
+          />
+        );
       case "tool":
         return (
           <ToolRow
@@ -69,6 +78,7 @@ export function TranscriptList({
           <InputRequestCard
             inputRequest={row.inputRequest}
             isArmed={isRequestArmed}
+            key={row.key}
             sessionId={sessionId}
           />
         );
@@ -87,6 +97,7 @@ export function TranscriptList({
         extraData={renderRow}
         getItemType={(row) => row.type}
         initialScrollAtEnd
+        itemsAreEqual={areRowsEqual}
         keyboardLiftBehavior="whenAtEnd"
         keyboardOffset={insets.bottom}
         keyExtractor={(row) => row.key}
@@ -97,7 +108,7 @@ export function TranscriptList({
         onItemSizeChanged={handleRowResize}
         onStartReached={isConnected ? transcript.loadOlderPage : undefined}
         onStartReachedThreshold={1}
-        recycleItems={false}
+        recycleItems
         ref={listRef}
         renderItem={renderRow}
         style={LIST_STYLE}
@@ -110,6 +121,7 @@ export function TranscriptList({
           onPress={() => void listRef.current?.scrollToEnd({ animated: false })}
         />
       )}
+      {linkUrl !== undefined && <LinkSheet onClose={() => setLinkUrl(undefined)} url={linkUrl} />}
     </>
   );
 }

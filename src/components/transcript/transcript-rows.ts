@@ -40,3 +40,8 @@ export function getTrailingRows(
   }
   return rows;
 }
+
+/** Rows are rebuilt for every change, so the list compares their fields to skip unchanged ones. */
+export function areRowsEqual(row: TranscriptRow, otherRow: TranscriptRow): boolean {
+  return Object.entries(row).every(([field, value]) => Reflect.get(otherRow, field) === value);
+}

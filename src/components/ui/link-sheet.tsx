@@ -33,9 +33,7 @@ export function LinkSheet({ url, onClose }: { url: string; onClose: () => void }
   return (
     <Sheet onClose={onClose} title={isWebUrl ? "Open this link?" : "Not a web link"}>
       <View style={styles.url}>
-        <Text numberOfLines={8} variant="code">
-          {url}
-        </Text>
+        <Text variant="code">{url}</Text>
       </View>
       <ButtonRow>
         <Button label="Copy link" onPress={handleCopy} variant="secondary" />

@@ -24,15 +24,17 @@ export function createEntryWindow(newestPage: TranscriptPage): EntryWindow {
   return { entries: newestPage.entries, hasOlder: newestPage.hasMore };
 }
 
-/** Skips the entries that `window` already holds, and returns `window` itself if none is new. */
+/** Skips `entries` up to the last one that `window` holds. Returns `window` itself if none is new. */
 export function appendEntries(window: EntryWindow, entries: TranscriptEntry[]): EntryWindow {
-  const newEntries = getNewEntries(window, entries);
+  const ids = getIds(window);
+  const newEntries = entries.slice(entries.map(({ id }) => ids.has(id)).lastIndexOf(true) + 1);
   if (newEntries.length === 0) return window;
   return { ...window, entries: [...window.entries, ...newEntries] };
 }
 
 export function prependPage(window: EntryWindow, page: TranscriptPage): EntryWindow {
-  const newEntries = getNewEntries(window, page.entries);
+  const ids = getIds(window);
+  const newEntries = page.entries.filter(({ id }) => !ids.has(id));
   return {
     entries: [...newEntries, ...window.entries],
     hasOlder: page.hasMore && newEntries.length > 0,
@@ -56,7 +58,6 @@ function truncateEntry(entry: WindowEntry): WindowEntry {
   return { ...entry, text: entry.text.slice(0, MAX_CACHED_TEXT_LENGTH), isTruncated: true };
 }
 
-function getNewEntries(window: EntryWindow, entries: TranscriptEntry[]): TranscriptEntry[] {
-  const ids = new Set(window.entries.map(({ id }) => id));
-  return entries.filter(({ id }) => !ids.has(id));
+function getIds(window: EntryWindow): Set<string> {
+  return new Set(window.entries.map(({ id }) => id));
 }

@@ -1,7 +1,5 @@
 import { z } from "zod";
 
-import type { TranscriptEntry } from "@/lib/protocol/records";
-
 /** A reply that has left the reply box and has no transcript entry yet. */
 export const pendingReplySchema = z.object({
   sessionId: z.string(),
@@ -13,10 +11,3 @@ export const pendingReplySchema = z.object({
 });
 
 export type PendingReply = z.infer<typeof pendingReplySchema>;
-
-/** A server may omit `requestId`. The text then identifies a reply, unless its delivery failed. */
-export function isEntryOfReply(entry: TranscriptEntry, reply: PendingReply): boolean {
-  if (entry.role !== "user" || entry.sessionId !== reply.sessionId) return false;
-  if (entry.requestId !== undefined) return entry.requestId === reply.requestId;
-  return reply.state === "sent" && entry.text.trim() === reply.text;
-}

@@ -1,0 +1,29 @@
+import { escapeHiddenText } from "./markdown-escapes";
+
+test.each([
+  ["<div>\ntext\n</div>", "\\<div>\ntext\n\\</div>"],
+  ["- <Button /> is unused", "- \\<Button /> is unused"],
+  ["> <!-- note -->", "> \\<!-- note -->"],
+  ["a || b || c", "a \\|\\| b \\|\\| c"],
+  ["```\ncode\n```\n<div>", "```\ncode\n```\n\\<div>"],
+  ["an unmatched ` mark\n\n<div> and `", "an unmatched ` mark\n\n\\<div> and `"],
+])("escapes %j", (markdown, expected) => {
+  expect(escapeHiddenText(markdown)).toBe(expected);
+});
+
+test.each([
+  "<https://example.com>",
+  "see Map<K, V>",
+  "| a | b |",
+  "`a || b || c`",
+  "``a ` || b``",
+  "```html\n<div>a || b</div>\n```",
+  "```html\r\n<div>\r\n```\r\n",
+  "1. Edit:\n   ```html\n   <div>\n   ```",
+  "````\n```\n<div>\n````",
+  "~~~\n<div>\n~~~",
+  "```\n<div> in a fence that is never closed",
+  "    <div>a || b</div>",
+])("leaves %j unchanged", (markdown) => {
+  expect(escapeHiddenText(markdown)).toBe(markdown);
+});
