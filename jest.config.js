@@ -30,7 +30,7 @@ function createPhoneProject(platform) {
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     createPhoneProject("ios"),
     createPhoneProject("android"),

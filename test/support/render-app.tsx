@@ -13,6 +13,8 @@ import { addProfile, startRuntime, startServerForTest } from "./test-runtime";
 configure({ asyncUtilTimeout: 15_000 });
 
 const routes = getMockContext("./src/app");
+// With an empty cache, transforming the routes takes longer than a test's timeout.
+for (const key of routes.keys()) routes(key);
 
 function mountApp({ phone, runtime, stores }: ReturnType<typeof startRuntime>) {
   Object.assign(phone.adapters, {
