@@ -3,12 +3,17 @@ import { View } from "react-native";
 
 import type { TerminalWebViewProps } from "@/adapters/terminal-web-view";
 
+import { forwardDesktopKeys } from "./preview-desktop-keys";
+
 /** What react-native-webview injects into a page. */
 const BRIDGE_SCRIPT = `<script>
   window.ReactNativeWebView = { postMessage: (message) => parent.postMessage(message, "*") };
 </script>`;
 
-/** A browser has no WebView, so the same page runs in a sandboxed frame. */
+/**
+ * A browser has no WebView, so the same page runs in a frame. It has no `sandbox` attribute,
+ * because Chromium's device emulation draws a sandboxed frame at the wrong pixel ratio.
+ */
 export function PreviewTerminalWebView({
   ref,
   html,
@@ -29,11 +34,12 @@ export function PreviewTerminalWebView({
     return () => window.removeEventListener("message", handleMessage);
   }, [onMessage]);
 
+  useEffect(forwardDesktopKeys, []);
+
   return (
     <View onLayout={onLayout} style={{ flex: 1 }}>
       <iframe
         ref={frameRef}
-        sandbox="allow-scripts"
         srcDoc={html.replace("<head>", `<head>${BRIDGE_SCRIPT}`)}
         style={{ position: "absolute", width: "100%", height: "100%", border: 0 }}
         title="Terminal"

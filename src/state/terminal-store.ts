@@ -14,6 +14,8 @@ export const RESIZE_DELAY_MS = 150;
 
 /** One open terminal screen. */
 export interface TerminalStore {
+  /** Unique to this store. It also names the input stream. */
+  id: string;
   linkStatus$: ReadonlyValue<TerminalLinkStatus>;
   page: TerminalPageStore;
   input: TerminalInputStore;
@@ -29,10 +31,11 @@ export function createTerminalStore(
   savedScreens: LruMap<SavedScreen>,
 ): TerminalStore {
   const { adapters, connection, toasts } = context;
+  const id = adapters.createUuid();
   const link = createTerminalLink({
     connection,
     sessionId,
-    inputStreamId: adapters.createUuid(),
+    inputStreamId: id,
     onFrame: (frame) => page.sendFrame(frame),
     onInputLost: () => toasts.showToast("Your last keys may not have arrived. Check the screen."),
   });
@@ -60,6 +63,7 @@ export function createTerminalStore(
   }
 
   return {
+    id,
     linkStatus$,
     page,
     input,

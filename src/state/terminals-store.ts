@@ -15,11 +15,9 @@ export interface TerminalsStore {
 
 /** Holds the last screen of recent sessions, in memory only, because output may contain secrets. */
 export function createTerminalsStore(context: ServerContext): TerminalsStore {
-  let savedScreens = createLruMap<SavedScreen>(MAX_SAVED_SCREEN_COUNT);
+  const savedScreens = createLruMap<SavedScreen>(MAX_SAVED_SCREEN_COUNT);
   return {
     createTerminal: (sessionId) => createTerminalStore(context, sessionId, savedScreens),
-    dispose() {
-      savedScreens = createLruMap(0);
-    },
+    dispose: savedScreens.clear,
   };
 }

@@ -1,11 +1,20 @@
 import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
+import { stripVTControlCharacters } from "node:util";
 
 import { expect, getButton } from "./fixtures";
-import { createTouchscreen, getScreenText, test, typeText } from "./terminal-fixtures";
+import {
+  createTouchscreen,
+  getScreenText,
+  getTerminalFrame,
+  test,
+  typeText,
+} from "./terminal-fixtures";
 
 const PHONE_SIZE = /^47x\d+$/;
 const RECORDING_NAMES = ["vim", "less", "htop", "wide-characters", "line-drawing"];
+
+const LINE_DRAWING = { j: "┘", k: "┐", l: "┌", m: "└", q: "─", v: "┴", w: "┬", x: "│" };
 
 const getPaneSize = (tmux, paneId) => tmux.getFormat(paneId, "#{pane_width}x#{pane_height}");
 
@@ -68,7 +77,7 @@ test.describe("with a 180 × 50 desktop", () => {
     const desktop = await tmux.attachDesktop(paneId);
     await openPane();
     await desktop.type("printf '%170s\\e[1m%s\\e[m\\n' '' far-right\r");
-    const farText = page.frameLocator("iframe").getByText("far-right", { exact: true });
+    const farText = getTerminalFrame(page).getByText("far-right", { exact: true });
     await expect(farText).toBeAttached();
     const touchscreen = await createTouchscreen(page);
 
@@ -144,8 +153,20 @@ async function replayRecording(tmux, paneId: string, name: string) {
 
 async function expectScreenToMatchPane(page, tmux, paneId: string) {
   await expect(async () => {
-    const capture = await tmux.capturePane(paneId);
+    const capture = convertCaptureToText(await tmux.capturePane(paneId, "-e"));
     expect(capture.trim().split("\n").length).toBeGreaterThan(4);
     expect(await getScreenText(page)).toBe(capture.trimEnd());
   }).toPass({ timeout: 20_000 });
+}
+
+/** A capture writes DEC line drawing as letters between Shift Out and Shift In. */
+function convertCaptureToText(capture: string) {
+  let isShifted = false;
+  const characters = Array.from(stripVTControlCharacters(capture), (character) => {
+    if (character !== "\x0e" && character !== "\x0f")
+      return (isShifted && LINE_DRAWING[character]) || character;
+    isShifted = character === "\x0e";
+    return "";
+  });
+  return characters.join("").replace(/ +$/gm, "");
 }

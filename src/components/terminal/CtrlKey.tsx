@@ -23,7 +23,7 @@ export function CtrlKey({ ctrl, onActivate }: CtrlKeyProps): ReactNode {
   return (
     <Key
       accessibilityActions={[{ name: "lock", label: "Lock Ctrl" }]}
-      aria-valuetext={STATE_DESCRIPTIONS[state]}
+      accessibilityValue={{ text: STATE_DESCRIPTIONS[state] }}
       face="Ctrl"
       label="Ctrl"
       onAccessibilityAction={ctrl.lock}

@@ -1,6 +1,6 @@
 import { useSelector } from "@legendapp/state/react";
 import { useFocusEffect } from "expo-router";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useMemo, useRef, useState } from "react";
 import { type TextInput, View } from "react-native";
 import { KeyboardController, useKeyboardState } from "react-native-keyboard-controller";
 import { StyleSheet } from "react-native-unistyles";
@@ -14,24 +14,31 @@ import { useMarkSessionOpen } from "@/hooks/use-mark-session-open";
 import { useRouteParam } from "@/hooks/use-route-param";
 import { useConnectionState, useServer, useSession } from "@/hooks/use-server";
 import { formatCount } from "@/lib/format";
+import type { TerminalStore } from "@/state/terminal-store";
 
 import { KeyBar } from "./KeyBar";
 import { TerminalHeader } from "./TerminalHeader";
 import { TerminalInput } from "./TerminalInput";
-import { TerminalStatus } from "./TerminalStatus";
+import { EndedFooter, TerminalStatus } from "./TerminalStatus";
 import { TerminalView } from "./TerminalView";
 import { useIsCompactLandscape } from "./use-is-compact-landscape";
 
 export function TerminalScreen(): ReactNode {
   const sessionId = useRouteParam("sessionId") ?? "";
-  return <SessionTerminal key={sessionId} sessionId={sessionId} />;
+  const { terminals } = useServer();
+  // Editing the server's address replaces `terminals` while this screen is in the stack.
+  const terminal = useMemo(() => terminals.createTerminal(sessionId), [terminals, sessionId]);
+  return <SessionTerminal key={terminal.id} sessionId={sessionId} terminal={terminal} />;
 }
 
-function SessionTerminal({ sessionId }: { sessionId: string }): ReactNode {
-  const { terminals } = useServer();
+interface SessionTerminalProps {
+  sessionId: string;
+  terminal: TerminalStore;
+}
+
+function SessionTerminal({ sessionId, terminal }: SessionTerminalProps): ReactNode {
   const session = useSession(sessionId);
   const connectionState = useConnectionState();
-  const [terminal] = useState(() => terminals.createTerminal(sessionId));
   const isEnded = useSelector(() => terminal.linkStatus$.get().state === "ended");
   const queuedKeyCount = useSelector(() => terminal.linkStatus$.get().queuedKeyCount);
   const [isDictating, setIsDictating] = useState(false);
@@ -58,7 +65,9 @@ function SessionTerminal({ sessionId }: { sessionId: string }): ReactNode {
       <TerminalView onTap={showKeyboard} terminal={terminal}>
         <TerminalStatus terminal={terminal} />
       </TerminalView>
-      {!isEnded && (
+      {isEnded ? (
+        <EndedFooter />
+      ) : (
         <>
           <TerminalInput input={terminal.input} ref={inputRef} />
           <KeyBar

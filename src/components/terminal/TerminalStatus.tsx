@@ -12,7 +12,7 @@ import { RowCard } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
-import { sizes, spacing } from "@/constants/theme";
+import { colors, sizes, spacing } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useNow } from "@/hooks/use-now";
 import { useConnectionState, useServer } from "@/hooks/use-server";
@@ -28,7 +28,6 @@ export function TerminalStatus({ terminal }: { terminal: TerminalStore }): React
   const { state, queuedKeyCount } = useSelector(terminal.linkStatus$.get);
   const isTokenRejected = useConnectionState() === "authFailed";
 
-  if (state === "ended") return <EndedCard />;
   if (state === "attaching") return <ConnectingCard />;
   if (state !== "reconnecting" || (isTokenRejected && queuedKeyCount === 0)) return null;
   return (
@@ -65,11 +64,12 @@ function ConnectingCard(): ReactNode {
   );
 }
 
-function EndedCard(): ReactNode {
+/** Takes the place of the key bar, so that it covers none of the last screen. */
+export function EndedFooter(): ReactNode {
   const insets = useSafeAreaInsets();
   useAnnouncement("This session has ended");
   return (
-    <RowCard style={[styles.card, { marginBottom: insets.bottom }]}>
+    <View style={styles.footer(insets.bottom)}>
       <StatusRow
         detail="You can still read and copy its screen."
         icon={<Icon color="textSecondary" source={Power} />}
@@ -77,7 +77,7 @@ function EndedCard(): ReactNode {
       >
         <Button label="Close" onPress={() => router.dismissAll()} variant="plain" />
       </StatusRow>
-    </RowCard>
+    </View>
   );
 }
 
@@ -138,6 +138,13 @@ function describeRetry({ lastHeardAt, nextRetryAt }: ConnectionStatus, now: numb
 
 const styles = StyleSheet.create({
   card: { width: "100%", maxWidth: 480 },
+  footer: (paddingBottom: number) => ({
+    paddingHorizontal: spacing.xs,
+    paddingBottom,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surfaceLow,
+  }),
   row: {
     minHeight: sizes.row + spacing.sm,
     flexDirection: "row",

@@ -3,6 +3,7 @@ export interface LruMap<Value> {
   /** Evicts the least recently set key when the map exceeds its capacity. */
   set(key: string, value: Value): void;
   delete(key: string): void;
+  clear(): void;
 }
 
 export function createLruMap<Value>(capacity: number): LruMap<Value> {
@@ -20,5 +21,6 @@ export function createLruMap<Value>(capacity: number): LruMap<Value> {
     delete(key) {
       values.delete(key);
     },
+    clear: () => values.clear(),
   };
 }

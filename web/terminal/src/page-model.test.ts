@@ -93,6 +93,16 @@ describe("output", () => {
     );
   });
 
+  test("saves a screen that a new page restores", async () => {
+    const [page, nextPage] = [createPage(), createPage()];
+    await page.writeSnapshot(listNumbers(1, 20).join("\r\n"));
+    const screen = page.viewport.getLiveScrollback().emulator.saveScreen();
+
+    await nextPage.handleCommand({ type: "restoreScreen", screen });
+
+    expect(nextPage.getLines()).toEqual(listNumbers(16, 20));
+  });
+
   test("keeps the last text in view when the grid is taller than the view", async () => {
     const page = createPage();
 

@@ -3,10 +3,11 @@ import { clamp, getCellSize } from "@/lib/terminal/grid";
 import { getElement, moveElement } from "./dom";
 import type { Selection } from "./selection";
 import type { CellRange } from "./text-range";
-import type { Viewport } from "./viewport";
+import type { Point, Viewport } from "./viewport";
 
 const BUTTON_MARGIN = 8;
 const HANDLE_HEIGHT = 44;
+const HANDLE_DROP_SIZE = 18;
 
 /** Returns a function that draws the highlight, the two handles and the Copy button. */
 export function createSelectionRenderer(viewport: Viewport, selection: Selection): () => void {
@@ -32,12 +33,19 @@ export function createSelectionRenderer(viewport: Viewport, selection: Selection
     });
   }
 
+  /** A handle hangs below its row, except on the last rows, where it would leave the view. */
+  function moveHandle(handle: HTMLElement, { x, y }: Point): void {
+    const { height } = viewport.getSize();
+    const below = y + getCellSize(viewport.getFontSize()).height;
+    moveElement(handle, { x, y: y < height ? Math.min(below, height - HANDLE_DROP_SIZE) : below });
+  }
+
   function moveControls({ start, end }: CellRange): void {
     const cell = getCellSize(viewport.getFontSize());
     const first = viewport.getPointOf(start);
     const last = viewport.getPointOf(end);
-    moveElement(startHandle, { x: first.x, y: first.y + cell.height });
-    moveElement(endHandle, { x: last.x + cell.width, y: last.y + cell.height });
+    moveHandle(startHandle, first);
+    moveHandle(endHandle, { x: last.x + cell.width, y: last.y });
 
     // The button goes above the selection if it fits there, otherwise below the end handle.
     const { offsetWidth, offsetHeight } = copyButton;
