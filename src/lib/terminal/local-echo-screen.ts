@@ -1,10 +1,12 @@
-import type { IBuffer, IBufferCell, Terminal } from "@xterm/headless";
+import type { IBufferCell, Terminal } from "@xterm/headless";
 
 const BRACKETED_PASTE_MODE = 2004;
+/** Rows read on each side of the cursor. The limit keeps a flood without line breaks cheap. */
+const MAX_WRAPPED_ROW_COUNT = 8;
 /** Stands for a character that is in the buffer but cannot be seen. It matches no key. */
 const CONCEALED_CELL = "\ufffd";
-/** Bright black and the grey ramp, in which zsh and fish draw suggestions. */
-const isGreyPaletteIndex = (index: number): boolean => index === 8 || index >= 232;
+const BRIGHT_BLACK_INDEX = 8;
+const FIRST_GREY_INDEX = 232;
 
 /** The text of each column. The second column of a wide character is an empty string. */
 export type Cells = string[];
@@ -41,9 +43,12 @@ export function createCursorLineReader(
     const { cols: columnCount, rows: rowCount } = terminal;
     const buffer = terminal.buffer.active;
     const { baseY, cursorX, cursorY } = buffer;
-    let firstY = cursorY;
-    while (firstY > 0 && buffer.getLine(baseY + firstY)?.isWrapped) firstY -= 1;
-    const cells = readCells(buffer, baseY + firstY, columnCount);
+    const isWrapped = (y: number): boolean =>
+      y > 0 && y < rowCount && buffer.getLine(baseY + y)?.isWrapped === true;
+    let [firstY, lastY] = [cursorY, cursorY];
+    while (cursorY - firstY < MAX_WRAPPED_ROW_COUNT && isWrapped(firstY)) firstY -= 1;
+    while (lastY - cursorY < MAX_WRAPPED_ROW_COUNT && isWrapped(lastY + 1)) lastY += 1;
+    const cells = readCells(terminal, firstY, lastY);
     const cursorOffset = (cursorY - firstY) * columnCount + cursorX;
     const cursorCell = buffer.getLine(baseY + cursorY)?.getCell(cursorX);
     return {
@@ -60,14 +65,14 @@ export function createCursorLineReader(
   };
 }
 
-function readCells(buffer: IBuffer, firstLineIndex: number, columnCount: number): Cells {
+function readCells(terminal: Terminal, firstY: number, lastY: number): Cells {
+  const buffer = terminal.buffer.active;
   const cells: Cells = [];
   const cell = buffer.getNullCell();
-  for (let lineIndex = firstLineIndex; lineIndex < buffer.length; lineIndex += 1) {
-    const line = buffer.getLine(lineIndex);
-    if (!line || (lineIndex > firstLineIndex && !line.isWrapped)) break;
-    for (let columnIndex = 0; columnIndex < columnCount; columnIndex += 1) {
-      line.getCell(columnIndex, cell);
+  for (let y = firstY; y <= lastY; y += 1) {
+    const line = buffer.getLine(buffer.baseY + y);
+    for (let columnIndex = 0; columnIndex < terminal.cols; columnIndex += 1) {
+      line?.getCell(columnIndex, cell);
       cells.push(getCellText(cell));
     }
   }
@@ -81,9 +86,10 @@ function getCellText(cell: IBufferCell): string {
   return cell.getChars() || " ";
 }
 
+/** zsh and fish draw suggestions dim or in grey. */
 function isFaint(cell: IBufferCell): boolean {
   const color = cell.getFgColor();
   if (cell.isDim()) return true;
   if (cell.isFgRGB()) return color === (color & 0xff) * 0x010101;
-  return cell.isFgPalette() && isGreyPaletteIndex(color);
+  return cell.isFgPalette() && (color === BRIGHT_BLACK_INDEX || color >= FIRST_GREY_INDEX);
 }

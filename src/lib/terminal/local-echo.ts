@@ -34,7 +34,7 @@ export interface LocalEcho {
   dispose(): void;
 }
 
-/** A key whose effect has not been seen. `sent` has the time and the screen at its sending. */
+/** A key whose effect has not been seen. Placeholder keys have no `sent`. */
 interface PendingKey extends Key {
   sent?: { time: number; rowIndex: number; editorStartCount: number };
 }
