@@ -51,6 +51,7 @@ test.each([
   [120, "Resets in 2 h"],
   [192, "Resets in 3 h 12 min"],
   [24 * 60, "Resets Tue 9:00"],
+  [6.5 * 24 * 60, "Resets Sun 21:00"],
   [7 * 24 * 60, "Resets Jun 15, 9:00"],
 ])("formats a reset in %d minutes as %s", (minuteCount, expectedText) => {
   expect(formatResetTime(createWindow(0, minuteCount).resetsAt, NOW)).toBe(expectedText);

@@ -1,4 +1,5 @@
-import { millisecondsInMinute, minutesInDay, minutesInHour } from "date-fns/constants";
+import { daysInWeek, millisecondsInMinute, minutesInDay, minutesInHour } from "date-fns/constants";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 
 import { formatClockTime } from "./format";
@@ -6,8 +7,6 @@ import type { Account, RateLimitWindow } from "./protocol/records";
 
 const HIGH_USAGE_PERCENT = 70;
 const CRITICAL_USAGE_PERCENT = 90;
-/** Beyond this many days, a weekday could be mistaken for the one in the current week. */
-const MAX_WEEKDAY_DISTANCE_DAYS = 6;
 
 /**
  * Returns undefined once the window has reset, because its figure is then out of date. It rounds
@@ -32,7 +31,7 @@ export function getUsageTone(percent: number): "success" | "warning" | "danger" 
 export function formatResetTime(resetsAt: string, now: number): string {
   const minuteCount = Math.ceil((Date.parse(resetsAt) - now) / millisecondsInMinute);
   if (minuteCount <= 0) return `Reset at ${formatClockTime(resetsAt, now)}`;
-  if (minuteCount > MAX_WEEKDAY_DISTANCE_DAYS * minutesInDay) {
+  if (differenceInCalendarDays(resetsAt, now) >= daysInWeek) {
     return `Resets ${formatClockTime(resetsAt, now)}`;
   }
   if (minuteCount >= minutesInDay) return `Resets ${format(resetsAt, "EEE H:mm")}`;

@@ -4,7 +4,12 @@ import { MAX_RECORDING_MS } from "@/lib/protocol/limits";
 
 import { createFakeDictation, DICTATED_TEXT } from "../../test/fakes/fake-dictation";
 import { createFakePhone } from "../../test/fakes/fake-phone";
-import { createDictationStore, LEVEL_COUNT } from "./dictation-store";
+import {
+  createDictationStore,
+  LEVEL_COUNT,
+  SEND_DELAY_MS,
+  SOURCE_LOCK_DELAY_MS,
+} from "./dictation-store";
 import { createToastStore } from "./toast-store";
 
 beforeEach(() => jest.useFakeTimers());
@@ -31,6 +36,7 @@ async function createStoreInReview() {
   const context = createStore();
   await context.store.startRecording();
   await context.store.stopRecording();
+  await jest.advanceTimersByTimeAsync(SEND_DELAY_MS);
   return context;
 }
 
@@ -55,7 +61,6 @@ test("keeps only the latest levels", async () => {
 
 test("deletes the recording once its text is in review", async () => {
   const { device } = await createStoreInReview();
-  await flushPromises();
 
   expect(device.getOpenCount()).toBe(0);
 });
@@ -199,6 +204,33 @@ test.each([
 
   expect(store.state$.peek().type).toBe(expectedType);
   expect(device.getStartCount()).toBe(0);
+});
+
+test("locks the source once the recording is long", async () => {
+  const { store } = createStore();
+  await store.startRecording();
+  expect(store.canChangeSource()).toBe(true);
+
+  await jest.advanceTimersByTimeAsync(SOURCE_LOCK_DELAY_MS);
+
+  expect(store.canChangeSource()).toBe(false);
+});
+
+test("locks the source while a failed upload can be retried", async () => {
+  const { store } = await createStoreWithFailedUpload();
+
+  expect(store.canChangeSource()).toBe(false);
+});
+
+test("sends nothing on the second tap of a double tap on Stop", async () => {
+  const { store } = createStore();
+  const send = jest.fn();
+  await store.startRecording();
+  await store.stopRecording();
+
+  store.sendText(DICTATED_TEXT, send);
+
+  expect(send).not.toHaveBeenCalled();
 });
 
 test("sends trimmed text once, however often sendText is called", async () => {

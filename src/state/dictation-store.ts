@@ -6,6 +6,10 @@ import type { ServerContext } from "./server-context";
 import { createValue, type ReadonlyValue } from "./value";
 
 export const LEVEL_COUNT = 42;
+/** A change of source restarts the recording, so a longer one is protected from a stray tap. */
+export const SOURCE_LOCK_DELAY_MS = 10_000;
+/** Send appears where Stop was, so the second tap of a double tap must not reach it. */
+export const SEND_DELAY_MS = 700;
 
 export type StopReason = "user" | "interruption" | "timeLimit";
 
@@ -28,12 +32,16 @@ export interface DictationStore {
   /** The latest `LEVEL_COUNT` levels, oldest first. */
   levels$: ReadonlyValue<number[]>;
   partialText$: ReadonlyValue<string>;
+  /** Tracked. False while a change of source would discard more than a few words. */
+  canChangeSource: () => boolean;
+  /** Tracked. True from `SEND_DELAY_MS` after the review begins until the text is sent. */
+  canSend: () => boolean;
   /** Discards the current recording, if there is one. */
   startRecording: (source?: DictationSource) => Promise<void>;
   stopRecording: () => Promise<void>;
   retryUpload: () => Promise<void>;
   downloadModel: () => Promise<void>;
-  /** Returns the refusal of `send`. After a refusal the state stays "review". */
+  /** Does nothing unless `canSend`. Returns the refusal of `send`, after which the review stays. */
   sendText: (text: string, send: SendText) => string | undefined;
   discard: () => void;
 }
@@ -46,18 +54,28 @@ export function createDictationStore(
   const state$ = createValue<DictationState>({ type: "starting" });
   const levels$ = createValue<number[]>([]);
   const partialText$ = createValue("");
+  const isLongRecording$ = createValue(false);
+  const canSend$ = createValue(false);
   let recording: Recording | undefined;
   let stopReason: StopReason = "user";
-  let clearStopTriggers: (() => void) | undefined;
+  /** The timers and subscriptions of the current state. */
+  const stateDisposers: (() => void)[] = [];
   /** The microphone serves one recording at a time, so starts and disposals run in order. */
   let microphoneQueue = Promise.resolve();
 
   /** Returns a function that is true until the next transition, to detect a stale result. */
   function setState(state: DictationState): () => boolean {
-    clearStopTriggers?.();
-    clearStopTriggers = undefined;
+    for (const dispose of stateDisposers.splice(0)) dispose();
+    isLongRecording$.set(false);
+    canSend$.set(false);
     state$.set(state);
     return () => state$.peek() === state;
+  }
+
+  /** The next transition cancels the timeout. */
+  function setStateTimeout(callback: () => void, delayMs: number): void {
+    const timer = setTimeout(callback, delayMs);
+    stateDisposers.push(() => clearTimeout(timer));
   }
 
   function disposeRecording(): void {
@@ -100,14 +118,12 @@ export function createDictationStore(
     if (!isCurrent()) return;
 
     isRecording = setState({ type: "recording", startedAt: Date.now() });
-    const timer = setTimeout(() => stopRecording("timeLimit"), MAX_RECORDING_MS);
+    setStateTimeout(() => isLongRecording$.set(true), SOURCE_LOCK_DELAY_MS);
+    setStateTimeout(() => stopRecording("timeLimit"), MAX_RECORDING_MS);
     const unsubscribe = adapters.lifecycle.subscribe((isForeground) => {
       if (!isForeground) void stopRecording("interruption");
     });
-    clearStopTriggers = () => {
-      clearTimeout(timer);
-      unsubscribe();
-    };
+    stateDisposers.push(unsubscribe);
   }
 
   async function stopRecording(reason: StopReason): Promise<void> {
@@ -121,6 +137,7 @@ export function createDictationStore(
     const result = await getTranscriptionResult();
     if (!isCurrent()) return;
     setState(result);
+    if (result.type === "review") setStateTimeout(() => canSend$.set(true), SEND_DELAY_MS);
     if (result.type !== "uploadFailed") disposeRecording();
   }
 
@@ -150,6 +167,9 @@ export function createDictationStore(
     state$,
     levels$,
     partialText$,
+    canChangeSource: () =>
+      !isLongRecording$.get() && !["transcribing", "uploadFailed"].includes(state$.get().type),
+    canSend: canSend$.get,
     startRecording,
     stopRecording: () => stopRecording("user"),
     async retryUpload() {
@@ -157,7 +177,7 @@ export function createDictationStore(
     },
     downloadModel,
     sendText(text, send) {
-      if (state$.peek().type !== "review") return undefined;
+      if (!canSend$.peek()) return undefined;
       const refusal = send(text.trim());
       if (refusal === undefined) setState({ type: "sent" });
       return refusal;

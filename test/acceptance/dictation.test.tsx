@@ -42,20 +42,13 @@ async function openSheet({ dictationDefault = "device", ...options } = {}) {
   };
 }
 
-/** The transcript behind the sheet has its own Stop button. */
-function stopRecording() {
-  return pressButton(/^Stop$/);
-}
-
 function waitForSheetToClose() {
-  return waitFor(() =>
-    expect(screen.queryByLabelText(/^(Review|Dictated text)$/)).not.toBeOnTheScreen(),
-  );
+  return waitFor(() => expect(screen.queryByLabelText(FIELD_LABEL)).not.toBeOnTheScreen());
 }
 
 test("Dictation review", async () => {
   const { backend, getSentTexts, phone } = await openSheet();
-  await stopRecording();
+  await pressButton("Stop");
   await fillField(FIELD_LABEL, "Run the tests twice");
 
   await pressButton("Discard");
@@ -68,7 +61,7 @@ test("Dictation review", async () => {
 
 test("sends the edited text on Send", async () => {
   const { getSentTexts } = await openSheet();
-  await stopRecording();
+  await pressButton("Stop");
   expect(await screen.findByLabelText(FIELD_LABEL)).toHaveDisplayValue(DICTATED_TEXT);
   await fillField(FIELD_LABEL, "Run the tests twice");
 
@@ -80,7 +73,8 @@ test("sends the edited text on Send", async () => {
 
 test("disables Send while the text is blank", async () => {
   await openSheet();
-  await stopRecording();
+  await pressButton("Stop");
+  await screen.findByRole("button", { name: "Send", disabled: false });
 
   await fillField(FIELD_LABEL, " \n");
 
@@ -89,7 +83,7 @@ test("disables Send while the text is blank", async () => {
 
 test("keeps the text when the session refuses it", async () => {
   const { backend, serverStore } = await openSheet();
-  await stopRecording();
+  await pressButton("Stop");
   await fillField(FIELD_LABEL, "Run the tests twice");
   backend.removeSession(SESSION_ID);
   await waitFor(() =>
@@ -163,7 +157,7 @@ test("shows the transcribing state until the server answers", async () => {
   const text = new Promise((resolve) => (resolveText = resolve));
   jest.spyOn(backend.api, "transcribeAudio").mockReturnValue(text);
 
-  await stopRecording();
+  await pressButton("Stop");
 
   expect(await screen.findByText("Transcribing on your server…")).toBeOnTheScreen();
   resolveText("Deploy to staging");
@@ -177,7 +171,7 @@ test("retries a failed upload without recording again", async () => {
   });
   await screen.findByRole("timer");
   phone.setNetworkAvailable(false);
-  await stopRecording();
+  await pressButton("Stop");
   await screen.findByText(/Your recording is kept/);
   phone.setNetworkAvailable(true);
 
@@ -223,7 +217,7 @@ test("gives labelled sample text in demo mode, without the microphone", async ()
   await pressButton(/^Webhook retries, /);
   await pressButton("Dictate");
 
-  await stopRecording();
+  await pressButton("Stop");
 
   expect(await screen.findByLabelText(FIELD_LABEL)).toHaveDisplayValue(/^Sample dictation: /);
   expect(phone.adapters.dictation.device.getStartCount()).toBe(0);

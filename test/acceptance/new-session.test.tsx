@@ -122,6 +122,16 @@ test("explains an agent type that has no accounts", async () => {
   expect(await screen.findByText(/^Codex has no account on this server/)).toBeOnTheScreen();
 });
 
+test("offers a plain terminal on a server without agent types", async () => {
+  const { server } = await renderConnectedApp();
+  jest.spyOn(server.api, "getAgentTypes").mockResolvedValue([]);
+
+  await pressButton("New session in payments-api");
+
+  expect(await screen.findByText(/^This server has no agents/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: TERMINAL_LABEL })).toBeEnabled();
+});
+
 test("normalises the whitespace of a pasted title and prompt", async () => {
   const { server, getCreatedSessions } = await openNewSession();
   await selectWorkAccount();
@@ -172,6 +182,17 @@ test("keeps the form after a failure", async () => {
   expect(await screen.findByText("Can't reach this server")).toBeOnTheScreen();
   expect(screen.getByLabelText(PROMPT_LABEL)).toHaveDisplayValue("Add refund reasons");
   expect(screen.getByRole("radio", { name: /^Work/ })).toBeChecked();
+});
+
+test("clears a failure when the form is edited", async () => {
+  await openNewSession({ phone: createPhoneThatLosesFirstResponse() });
+  await selectWorkAccount();
+  await pressButton("Create");
+  await screen.findByText("Can't reach this server");
+
+  await fillField(PROMPT_LABEL, "Add refund reasons");
+
+  await waitFor(() => expect(screen.queryByText("Can't reach this server")).not.toBeOnTheScreen());
 });
 
 test("creates one session when Create is retried after a lost response", async () => {

@@ -4,7 +4,7 @@ import { ExpoSpeechRecognitionModule } from "expo-speech-recognition";
 import { Platform } from "react-native";
 
 import { phoneDeviceDictation } from "./phone-device-dictation";
-import { END_TIMEOUT_MS } from "./phone-speech-recognition";
+import { END_TIMEOUT_MS, START_TIMEOUT_MS } from "./phone-speech-recognition";
 
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
@@ -118,6 +118,16 @@ test("rejects when the recogniser fails to start without an end event", async ()
 
   await expect(startRecording()).rejects.toMatchObject({ code: "recognizerDisabled" });
   expect(listeners.size).toBe(0);
+});
+
+test("aborts and rejects when the recogniser never starts", async () => {
+  speech.start.mockImplementation(() => {});
+
+  const result = startRecording().catch((error) => error);
+  await jest.advanceTimersByTimeAsync(START_TIMEOUT_MS);
+
+  expect(await result).toMatchObject({ code: "recognizerFailed" });
+  expect(speech.abort).toHaveBeenCalledTimes(1);
 });
 
 test("maps the volume to a level between 0 and 1", async () => {

@@ -15,6 +15,8 @@ import {
 } from "../dictation";
 import { preventScreenLock } from "./phone-screen-lock";
 
+/** Android opens the microphone before the recogniser is ready, so a stalled start must end. */
+export const START_TIMEOUT_MS = 10_000;
 /** A recogniser that has heard nothing since its last result may never report its end. */
 export const END_TIMEOUT_MS = 3000;
 /** `volumechange` ranges from -2 to 10, and a value below 0 is inaudible. */
@@ -82,18 +84,21 @@ export async function startRecognition(
     if (isInterrupted) onInterrupt();
   }
 
+  function handleTimeout(): void {
+    speech.abort();
+    handleEnd();
+  }
+
   async function endRecognition(method: "stop" | "abort"): Promise<void> {
     if (phase === "ended") return;
     phase = "stopping";
     speech[method]();
-    const timer = setTimeout(() => {
-      speech.abort();
-      handleEnd();
-    }, END_TIMEOUT_MS);
+    const timer = setTimeout(handleTimeout, END_TIMEOUT_MS);
     await ended;
     clearTimeout(timer);
   }
 
+  const startTimer = setTimeout(handleTimeout, START_TIMEOUT_MS);
   speech.start({
     lang: locale,
     requiresOnDeviceRecognition: true,
@@ -103,8 +108,10 @@ export async function startRecognition(
     maxAlternatives: 1,
     volumeChangeEventOptions: { enabled: true, intervalMillis: LEVEL_INTERVAL_MS },
   });
-  if (!(await started)) {
-    throw failure ?? new DictationError("recognizerFailed", 'received "end" before "start"');
+  const isListening = await started;
+  clearTimeout(startTimer);
+  if (!isListening) {
+    throw failure ?? new DictationError("recognizerFailed", 'no "start" event was received');
   }
 
   return {

@@ -55,7 +55,7 @@ export function DictationRecorder({ store, onDiscard }: DictationRecorderProps):
           icon={Square}
           isDisabled={type === "starting"}
           isLoading={type === "transcribing"}
-          label={type === "transcribing" ? "Working" : "Stop"}
+          label={type === "transcribing" ? "Transcribing" : "Stop"}
           onPress={handleStop}
         />
       </ButtonRow>

@@ -15,12 +15,13 @@ import { MAX_RECORDING_MS } from "@/lib/protocol/limits";
 import type { SendText, StopReason } from "@/state/dictation-store";
 
 const HINT_BY_STOP_REASON: Record<StopReason, string> = {
-  user: "Tap the text to edit it. Nothing is sent until you tap Send.",
+  user: "Tap to edit. Nothing is sent until you tap Send.",
   interruption: "The recording was interrupted. This is what was heard until then.",
   timeLimit: `The recording stopped at the ${MAX_RECORDING_MS / 60_000}-minute limit. This is what was heard until then.`,
 };
 
 interface DictationReviewProps {
+  canSend: boolean;
   initialText: string;
   stopReason: StopReason;
   onSend: SendText;
@@ -28,6 +29,7 @@ interface DictationReviewProps {
 }
 
 export function DictationReview({
+  canSend,
   initialText,
   stopReason,
   onSend,
@@ -72,7 +74,12 @@ export function DictationReview({
       )}
       <ButtonRow>
         <Button label="Discard" onPress={onDiscard} variant="secondary" />
-        <Button icon={ArrowUp} isDisabled={!text.trim()} label="Send" onPress={handleSend} />
+        <Button
+          icon={ArrowUp}
+          isDisabled={!canSend || !text.trim()}
+          label="Send"
+          onPress={handleSend}
+        />
       </ButtonRow>
     </>
   );

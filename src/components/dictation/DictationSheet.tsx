@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from "react";
 import { Sheet } from "@/components/ui/sheet";
 import { useServer } from "@/hooks/use-server";
 import { useStores } from "@/hooks/use-stores";
-import { createDictationStore, type DictationState, type SendText } from "@/state/dictation-store";
+import { createDictationStore, type SendText } from "@/state/dictation-store";
 
 import { getNotice } from "./dictation-notices";
 import { DictationNotice } from "./DictationNotice";
@@ -12,9 +12,6 @@ import { DictationRecorder } from "./DictationRecorder";
 import { DictationReview } from "./DictationReview";
 import { DictationSourceControl } from "./DictationSourceControl";
 import { RecordingTimer } from "./RecordingTimer";
-
-/** A change of source restarts the recording, so a longer one is protected from a stray tap. */
-const SOURCE_LOCK_DELAY_MS = 10_000;
 
 interface DictationSheetProps {
   /** Called only by Send. After a refusal the sheet stays open and keeps the text. */
@@ -35,7 +32,8 @@ export function DictationSheet({ onSend, onClose }: DictationSheetProps): ReactN
   );
   const source = useSelector(store.source$.get);
   const state = useSelector(store.state$.get);
-  const isSourceLocked = useIsSourceLocked(state);
+  const canChangeSource = useSelector(store.canChangeSource);
+  const canSend = useSelector(store.canSend);
 
   useEffect(() => {
     void store.startRecording();
@@ -61,13 +59,14 @@ export function DictationSheet({ onSend, onClose }: DictationSheetProps): ReactN
     >
       {canTranscribe && state.type !== "review" && (
         <DictationSourceControl
-          isDisabled={isSourceLocked}
+          isDisabled={!canChangeSource}
           onChange={store.startRecording}
           value={source}
         />
       )}
       {state.type === "review" ? (
         <DictationReview
+          canSend={canSend}
           initialText={state.text}
           onDiscard={onClose}
           onSend={handleSend}
@@ -85,14 +84,4 @@ export function DictationSheet({ onSend, onClose }: DictationSheetProps): ReactN
       )}
     </Sheet>
   );
-}
-
-function useIsSourceLocked(state: DictationState): boolean {
-  const [lockedState, setLockedState] = useState<DictationState>();
-  useEffect(() => {
-    if (state.type !== "recording") return;
-    const timer = setTimeout(() => setLockedState(state), SOURCE_LOCK_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [state]);
-  return lockedState === state || state.type === "transcribing" || state.type === "uploadFailed";
 }

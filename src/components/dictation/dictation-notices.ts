@@ -31,7 +31,7 @@ const NOTICE_BY_ERROR_CODE: Record<DictationErrorCode, Notice> = {
     icon: Smartphone,
     title: "Not available on this phone",
     detail:
-      "It can't recognise speech by itself, and Panehop never sends your voice to Apple or Google.",
+      "This phone can't recognise speech by itself, and Panehop never sends your voice to Apple or Google.",
     remedy: "useServer",
   },
   unsupportedLanguage: {
@@ -75,7 +75,7 @@ const NOTICE_BY_ERROR_CODE: Record<DictationErrorCode, Notice> = {
   noSpeech: {
     icon: MicOff,
     title: "No speech heard",
-    detail: "Hold the phone closer, and speak once the meter moves.",
+    detail: "Hold the phone closer and speak again.",
     remedy: "retry",
   },
 };

@@ -1,14 +1,15 @@
 import { useSelector } from "@legendapp/state/react";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { Card, RowCard } from "@/components/ui/card";
+import { RowCard } from "@/components/ui/card";
 import { RadioRow } from "@/components/ui/radio-row";
 import { Section } from "@/components/ui/section";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { UsedPercent } from "@/components/usage/UsedPercent";
-import { sizes, spacing } from "@/constants/theme";
+import { colors, radius, sizes, spacing } from "@/constants/theme";
 import { useNow } from "@/hooks/use-now";
 import { useAgentName, useIsConnected, useServer } from "@/hooks/use-server";
 import { getHighestPercent } from "@/lib/usage";
@@ -101,12 +102,12 @@ export function AgentPicker({
 
 function Placeholder({ text, isLoading }: { text: string; isLoading?: boolean }): ReactNode {
   return (
-    <Card style={styles.placeholder}>
+    <View style={styles.placeholder}>
       {isLoading && <Spinner color="textSecondary" size={16} />}
-      <Text color="textSecondary" style={styles.placeholderText}>
+      <Text color="textSecondary" style={styles.placeholderText} variant="caption">
         {text}
       </Text>
-    </Card>
+    </View>
   );
 }
 
@@ -118,6 +119,10 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: colors.selected,
   },
   placeholderText: { flex: 1 },
 });

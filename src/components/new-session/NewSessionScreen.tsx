@@ -124,7 +124,7 @@ export function NewSessionScreen(): ReactNode {
       {isTerminalRequested && (
         <ConfirmationSheet
           confirmLabel="Open terminal"
-          detail="A plain terminal has no agent to send it to."
+          detail="A plain terminal has no agent to receive it."
           onCancel={() => setIsTerminalRequested(false)}
           onConfirm={createTerminal}
           title="Discard the first prompt?"

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useSelector } from "@legendapp/state/react";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm, useWatch, type Control } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { z } from "zod";
@@ -50,13 +50,26 @@ export function useNewSessionForm(projectId: string): NewSessionFormModel {
   const { accounts, adapters, projects } = useServer();
   const [state, setState] = useState<NewSessionState>({ type: "editing" });
   const [requestIds] = useState(() => new Map<string, string>());
-  const { control, handleSubmit, setFocus, setValue } = useForm<FormValues>({
+  const { control, handleSubmit, setFocus, setValue, subscribe } = useForm<FormValues>({
     defaultValues: { agentType: "", accountId: "", title: "", firstPrompt: "" },
     resolver: zodResolver(formSchema),
   });
   const values = useWatch({ control, compute: (formValues: FormValues) => formValues });
   const hasAccount = useSelector(accounts.list$.get)?.accounts.some(
     ({ id, agentType }) => id === values.accountId && agentType === values.agentType,
+  );
+
+  // A failure describes the values that were sent, so an edit clears it.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ name }) => {
+          if (name)
+            setState((current) => (current.type === "failed" ? { type: "editing" } : current));
+        },
+      }),
+    [subscribe],
   );
 
   /**
@@ -78,6 +91,7 @@ export function useNewSessionForm(projectId: string): NewSessionFormModel {
   async function submitForm(kind: Session["kind"], input: FormValues): Promise<void> {
     Keyboard.dismiss();
     setState({ type: "creating", kind });
+    // A double tap gets two responses for one session, which must be opened once.
     await projects.createSession(createRequest(kind, input)).then(
       (session) =>
         setState((current) =>
