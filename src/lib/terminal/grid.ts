@@ -5,9 +5,10 @@ export const MIN_FONT_SIZE = 10;
 export const MAX_FONT_SIZE = 20;
 export const HORIZONTAL_PADDING = 8;
 
-// Geist Mono's advance width and line height, in em. Box drawing joins at this line height.
+// Geist Mono's advance width and line height, in em. A taller row leaves gaps in box drawing, so the
+// height is rounded down, after an allowance of 0.01 em that is too small to see.
 const CELL_WIDTH_RATIO = 0.6;
-const CELL_HEIGHT_RATIO = 1.3;
+const CELL_HEIGHT_RATIO = 1.31;
 
 export interface Dimensions {
   width: number;
@@ -15,7 +16,7 @@ export interface Dimensions {
 }
 
 export function getCellSize(fontSize: number): Dimensions {
-  return { width: fontSize * CELL_WIDTH_RATIO, height: Math.round(fontSize * CELL_HEIGHT_RATIO) };
+  return { width: fontSize * CELL_WIDTH_RATIO, height: Math.floor(fontSize * CELL_HEIGHT_RATIO) };
 }
 
 /** Needs no measurement from the page, so the app can attach while the WebView is still loading. */

@@ -28,10 +28,12 @@ const DIM_OPACITY = 0.65;
 
 /** Block elements and Powerline separators are shapes, whose two colours are both intended. */
 const SHAPE_PATTERN = /[\u2580-\u259f\ue0b0-\ue0bf]/;
+const SOLID_BLOCK_PATTERN = /[\u2580-\u2590\u2594-\u259f]/;
 
 /** Returns the CSS declarations for the attributes of `cell`. */
 export function getCellStyle(cell: IBufferCell): string {
-  if (cell.isAttributeDefault()) return "";
+  const isSolidBlock = SOLID_BLOCK_PATTERN.test(cell.getChars());
+  if (cell.isAttributeDefault() && !isSolidBlock) return "";
   const { foreground, background } = getCellColors(cell);
   const decorations = [
     cell.isUnderline() && "underline",
@@ -41,6 +43,8 @@ export function getCellStyle(cell: IBufferCell): string {
   return [
     `color:${cell.isInvisible() ? "transparent" : foreground}`,
     background !== terminalColors.background && `background:${background}`,
+    // Covers the antialiased seam between two blocks.
+    isSolidBlock && "-webkit-text-stroke-width:0.6px",
     cell.isBold() && "font-weight:bold",
     cell.isItalic() && "font-style:italic",
     decorations.length > 0 && `text-decoration:${decorations.join(" ")}`,

@@ -33,10 +33,12 @@ export function createSelectionRenderer(viewport: Viewport, selection: Selection
     });
   }
 
-  /** A handle hangs below its row, except on the last rows, where it would leave the view. */
-  function moveHandle(handle: HTMLElement, { x, y }: Point): void {
-    const { height } = viewport.getSize();
+  /** A handle hangs below its row and toward `side`, except where it would leave the view. */
+  function moveHandle(handle: HTMLElement, side: "left" | "right", { x, y }: Point): void {
+    const { width, height } = viewport.getSize();
     const below = y + getCellSize(viewport.getFontSize()).height;
+    const hangsLeft = x > (side === "left" ? HANDLE_DROP_SIZE : width - HANDLE_DROP_SIZE);
+    handle.classList.toggle("hangs-left", hangsLeft);
     moveElement(handle, { x, y: y < height ? Math.min(below, height - HANDLE_DROP_SIZE) : below });
   }
 
@@ -44,8 +46,8 @@ export function createSelectionRenderer(viewport: Viewport, selection: Selection
     const cell = getCellSize(viewport.getFontSize());
     const first = viewport.getPointOf(start);
     const last = viewport.getPointOf(end);
-    moveHandle(startHandle, first);
-    moveHandle(endHandle, { x: last.x + cell.width, y: last.y });
+    moveHandle(startHandle, "left", first);
+    moveHandle(endHandle, "right", { x: last.x + cell.width, y: last.y });
 
     // The button goes above the selection if it fits there, otherwise below the end handle.
     const { offsetWidth, offsetHeight } = copyButton;

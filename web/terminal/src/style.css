@@ -111,6 +111,7 @@ body {
 .handle {
   width: 44px;
   height: 44px;
+  margin-left: -8px;
   touch-action: none;
 }
 
@@ -118,27 +119,20 @@ body {
   content: "";
   position: absolute;
   top: 0;
+  left: 8px;
   width: 18px;
   height: 18px;
+  border-radius: 0 50% 50%;
   background: var(--accent);
 }
 
-#start-handle {
+.handle.hangs-left {
   margin-left: -36px;
 }
 
-#start-handle::before {
-  right: 8px;
+.handle.hangs-left::before {
+  left: 18px;
   border-radius: 50% 0 50% 50%;
-}
-
-#end-handle {
-  margin-left: -8px;
-}
-
-#end-handle::before {
-  left: 8px;
-  border-radius: 0 50% 50%;
 }
 
 #copy {
