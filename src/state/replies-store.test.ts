@@ -167,6 +167,17 @@ describe("an undelivered reply", () => {
     expect(backend.getSession(AGENT_ID).status).toBe("needsInput");
   });
 
+  test("becomes the draft if it was dictated during an approval", async () => {
+    const { backend, drafts, replies, server } = await createTranscriptFixture();
+    requestApproval(backend, "rm -rf build");
+    await server.projects.refresh();
+
+    replies.sendReply(AGENT_ID, "Dictated text");
+
+    expect(drafts.getDraft(AGENT_ID)).toBe("Dictated text");
+    expect(replies.pending$.get()).toEqual([]);
+  });
+
   test("stays in the draft if it exceeds 1 MB", async () => {
     const { drafts, replies, toasts } = await createTranscriptFixture();
     drafts.setDraft(AGENT_ID, "é".repeat(500_001));

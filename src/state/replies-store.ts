@@ -13,15 +13,14 @@ import type { ServerContext } from "./server-context";
 import type { ReadonlyValue } from "./value";
 
 const QUESTION_PENDING_MESSAGE = "Answer the agent's question first.";
-const CONFLICT_MESSAGE = "The agent can't take a reply right now.";
 const TOO_LARGE_MESSAGE = "A reply can be up to 1 MB.";
 
 /** Delivers replies once and in order. A reply's text is always in a draft or in `pending$`. */
 export interface RepliesStore {
   pending$: ReadonlyValue<PendingReply[]>;
   sendDraft: (sessionId: string) => void;
-  /** Returns undefined if the reply is queued, and otherwise a sentence for the user. */
-  sendReply: (sessionId: string, text: string) => string | undefined;
+  /** Sends text that is not the draft. If it is refused, it is added to the draft. */
+  sendReply: (sessionId: string, text: string) => void;
   /** Repeats the reply's `requestId`, so a reply that did arrive is not delivered again. */
   retryReply: (requestId: string) => void;
   moveToDraft: (requestId: string) => void;
@@ -54,11 +53,14 @@ export function createRepliesStore(
     if (!pending$.peek().every(isRetained)) pending$.set(pending$.peek().filter(isRetained));
   }
 
+  function addToDraft(sessionId: string, text: string): void {
+    drafts.saveDraft(sessionId, [text, drafts.getDraft(sessionId)].filter(Boolean).join("\n\n"));
+  }
+
   function moveToDraft(requestId: string): void {
     const reply = findReply(requestId);
     if (!reply) return;
-    const parts = [reply.text, drafts.getDraft(reply.sessionId)];
-    drafts.saveDraft(reply.sessionId, parts.filter(Boolean).join("\n\n"));
+    addToDraft(reply.sessionId, reply.text);
     retainReplies((other) => other !== reply);
   }
 
@@ -79,11 +81,12 @@ export function createRepliesStore(
         return setState(requestId, "failed", describeError(error).title);
       }
       moveToDraft(requestId);
-      showRefusal(isApprovalPending(sessionId) ? QUESTION_PENDING_MESSAGE : CONFLICT_MESSAGE);
+      showRefusal(error.message);
     }
   }
 
-  function sendReply(sessionId: string, input: string): string | undefined {
+  /** Returns undefined if the reply is queued, and otherwise a sentence for the user. */
+  function queueReply(sessionId: string, input: string): string | undefined {
     const text = input.replace(/\r\n?/g, "\n").trim();
     // The second tap of a double tap finds the draft already cleared.
     if (text === "") return undefined;
@@ -104,11 +107,16 @@ export function createRepliesStore(
   return {
     pending$,
     sendDraft(sessionId) {
-      const refusal = sendReply(sessionId, drafts.getDraft(sessionId));
+      const refusal = queueReply(sessionId, drafts.getDraft(sessionId));
       if (refusal) showRefusal(refusal);
       else drafts.saveDraft(sessionId, "");
     },
-    sendReply,
+    sendReply(sessionId, text) {
+      const refusal = queueReply(sessionId, text);
+      if (!refusal) return;
+      addToDraft(sessionId, text);
+      showRefusal(refusal);
+    },
     retryReply(requestId) {
       const reply = findReply(requestId);
       if (reply?.state !== "failed") return;

@@ -69,7 +69,6 @@ function EntryText({ entry }: { entry: WindowEntry }): ReactNode {
       recycleItems
       renderItem={({ item }) => <CodeLines isDiff={isDiff} text={item} />}
       style={LIST_STYLE}
-      testID="entry-text"
     />
   );
 }

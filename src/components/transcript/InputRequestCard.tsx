@@ -1,4 +1,6 @@
+import { router } from "expo-router";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import SquareTerminal from "lucide-react-native/icons/square-terminal";
 import { useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -9,6 +11,7 @@ import { playConfirmationHaptic } from "@/components/ui/haptics";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { colors, radius, spacing } from "@/constants/theme";
+import { getSessionHref } from "@/hooks/use-open-session";
 import { useIsConnected, useServer } from "@/hooks/use-server";
 import { hasErrorCode } from "@/lib/protocol/api-error";
 import type { InputRequest } from "@/lib/protocol/records";
@@ -33,8 +36,8 @@ export function InputRequestCard({
   inputRequest,
   isArmed,
 }: InputRequestCardProps): ReactNode {
-  const { id: inputRequestId, question, detail, options } = inputRequest;
-  const { request, toasts } = useServer();
+  const { id: inputRequestId, question, detail, options, requiresTerminal } = inputRequest;
+  const { profileId, request, toasts } = useServer();
   const isConnected = useIsConnected();
   const [chosenOptionId, setChosenOptionId] = useState<string>();
   const isInline =
@@ -62,11 +65,19 @@ export function InputRequestCard({
         </Text>
       </View>
       {detail ? <RequestDetail text={detail} /> : null}
-      {options.length === 0 ? (
+      {requiresTerminal && (
+        <Button
+          icon={SquareTerminal}
+          label="Answer in the terminal"
+          onPress={() => router.push(getSessionHref("terminal", profileId, sessionId))}
+        />
+      )}
+      {!requiresTerminal && options.length === 0 && (
         <Text color="textSecondary" variant="caption">
           Type or dictate your answer below.
         </Text>
-      ) : (
+      )}
+      {options.length > 0 && (
         <View style={[styles.options, isInline && styles.inlineOptions]}>
           {options.map(({ id, label }, index) => (
             <Button

@@ -11,7 +11,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { colors, radius, sizes, spacing } from "@/constants/theme";
-import { escapeHiddenText } from "@/lib/transcript/markdown-escapes";
+import { escapeMarkdown, restoreTabs } from "@/lib/transcript/markdown-escapes";
 
 import { CodeBlock } from "./CodeBlock";
 import { MARKDOWN_STYLE } from "./markdown-style";
@@ -27,7 +27,7 @@ interface MarkdownProps {
 /** Renders an agent's Markdown without requesting any URL in it. */
 export function Markdown({ source, onLinkPress }: MarkdownProps): ReactNode {
   const renderers: MarkdownRenderers = {
-    code: ({ code, language }) => <CodeBlock code={code} language={language} />,
+    code: ({ code, language }) => <CodeBlock code={restoreTabs(code)} language={language} />,
     image: ({ altText, url }) => (
       <MediaLink label={altText || "Image"} onPress={() => onLinkPress(url)} />
     ),
@@ -39,7 +39,7 @@ export function Markdown({ source, onLinkPress }: MarkdownProps): ReactNode {
       enableLinkPreview={false}
       enableTaskListItemToggle={false}
       flavor="github"
-      markdown={escapeHiddenText(source)}
+      markdown={escapeMarkdown(source)}
       markdownStyle={MARKDOWN_STYLE}
       md4cFlags={PARSER_FLAGS}
       onLinkLongPress={({ url }) => onLinkPress(url)}

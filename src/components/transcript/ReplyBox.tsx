@@ -42,8 +42,9 @@ export function ReplyBox({ sessionId, agentName, isEnded, onSend }: ReplyBoxProp
 
   function sendDictatedText(text: string): string | undefined {
     if (isEnded) return "This session has ended.";
+    replies.sendReply(sessionId, text);
     onSend();
-    return replies.sendReply(sessionId, text);
+    return undefined;
   }
 
   return (

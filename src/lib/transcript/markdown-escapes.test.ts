@@ -1,4 +1,4 @@
-import { escapeHiddenText } from "./markdown-escapes";
+import { escapeMarkdown } from "./markdown-escapes";
 
 test.each([
   ["<div>\ntext\n</div>", "\\<div>\ntext\n\\</div>"],
@@ -8,7 +8,7 @@ test.each([
   ["```\ncode\n```\n<div>", "```\ncode\n```\n\\<div>"],
   ["an unmatched ` mark\n\n<div> and `", "an unmatched ` mark\n\n\\<div> and `"],
 ])("escapes %j", (markdown, expected) => {
-  expect(escapeHiddenText(markdown)).toBe(expected);
+  expect(escapeMarkdown(markdown)).toBe(expected);
 });
 
 test.each([
@@ -25,5 +25,5 @@ test.each([
   "```\n<div> in a fence that is never closed",
   "    <div>a || b</div>",
 ])("leaves %j unchanged", (markdown) => {
-  expect(escapeHiddenText(markdown)).toBe(markdown);
+  expect(escapeMarkdown(markdown)).toBe(markdown);
 });

@@ -5,18 +5,32 @@ const CODE_SPAN = String.raw`(?<!\`)(\`+)(?!\`)(?:(?!\n\n)[^])*?(?<!\`)\2(?!\`)`
 const HTML_BLOCK_START = String.raw`^[ \t>]*(?:${LIST_MARKER})?<(?=[!?]|/?[a-z][a-z\d-]*(?:[\s/>]|$))`;
 const SPOILER_DELIMITER = String.raw`(?<!\\)\|\|`;
 
+/** Code comes first, so that no syntax inside it is matched. */
 const SYNTAX_PATTERN = new RegExp(
   `${FENCED_CODE}|${INDENTED_CODE}|${CODE_SPAN}|(${HTML_BLOCK_START}|${SPOILER_DELIMITER})`,
   "gim",
 );
 
+/** A private-use character. */
+const TAB_PLACEHOLDER = "\uE009";
+
 /**
- * Escapes the syntax with which the Markdown parser hides text, and for which it has no flag: it
- * drops a block that starts with an HTML tag, and it treats `a || b || c` as a spoiler. Code is
- * matched first, so that it stays unchanged.
+ * Protects the text that the Markdown parser would lose, and for which it has no flag. It drops a
+ * block that starts with an HTML tag, hides the middle of `a || b || c` as a spoiler, and turns the
+ * tabs that indent code into spaces. Only a top-level fence reaches `restoreTabs` on every platform.
  */
-export function escapeHiddenText(markdown: string): string {
-  return markdown.replace(SYNTAX_PATTERN, (match, _fence, _backticks, hidingSyntax?: string) =>
-    hidingSyntax ? match.replace(/[<|]/g, "\\$&") : match,
+export function escapeMarkdown(markdown: string): string {
+  return markdown.replace(
+    SYNTAX_PATTERN,
+    (match, fence?: string, _backticks?: string, hidingSyntax?: string) => {
+      if (hidingSyntax) return match.replace(/[<|]/g, "\\$&");
+      if (!fence || !match.startsWith(fence)) return match;
+      return match.replace(/^\t+/gm, (tabs) => TAB_PLACEHOLDER.repeat(tabs.length));
+    },
   );
+}
+
+/** Takes the content of a code block from Markdown that `escapeMarkdown` returned. */
+export function restoreTabs(code: string): string {
+  return code.replaceAll(TAB_PLACEHOLDER, "\t");
 }
