@@ -22,8 +22,8 @@ export interface TerminalInputStore {
   resetField: () => void;
   sendKey: (key: TerminalKey) => void;
   pasteText: (text: string) => void;
-  /** Like `pasteText`, but returns the reason for a refusal instead of showing it. */
-  insertText: (text: string) => string | undefined;
+  /** Pastes `text` and presses Enter. Returns a sentence for the user if it is refused. */
+  submitText: (text: string) => string | undefined;
 }
 
 interface TerminalInputOptions {
@@ -82,9 +82,17 @@ export function createTerminalInputStore(options: TerminalInputOptions): Termina
     resetField();
   }
 
-  function insertText(text: string): string | undefined {
+  function pasteText(text: string): void {
+    showRefusal(sendInput("paste", text));
     resetField();
-    return sendInput("paste", text);
+  }
+
+  function submitText(text: string): string | undefined {
+    // Only a live link is sure to have room for the Enter as well.
+    const { state } = link.getStatus();
+    if (state !== "live" && state !== "ended") return "Not sent: the terminal isn't connected.";
+    resetField();
+    return sendInput("paste", text) ?? sendInput("keys", "\r");
   }
 
   return {
@@ -94,13 +102,13 @@ export function createTerminalInputStore(options: TerminalInputOptions): Termina
       const { kind, data } = field.applyChange(value);
       fieldValue$.set(field.getValue());
       if (data === "") return;
-      if (kind === "paste") showRefusal(insertText(data));
+      if (kind === "paste") pasteText(data);
       else if (ctrl.getState() !== "off") sendKey({ text: data });
       else showRefusal(sendInput("keys", data));
     },
     resetField,
     sendKey,
-    pasteText: (text) => showRefusal(insertText(text)),
-    insertText,
+    pasteText,
+    submitText,
   };
 }

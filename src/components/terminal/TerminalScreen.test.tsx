@@ -119,7 +119,7 @@ describe("key bar", () => {
     );
   });
 
-  test("inserts dictated text without running it", async () => {
+  test("pastes dictated text and presses Enter once", async () => {
     const { server } = await renderTerminal();
     await pressButton("Dictate");
     await pressButton("Stop");
@@ -127,7 +127,10 @@ describe("key bar", () => {
     await pressButton("Send");
 
     await waitFor(() =>
-      expect(server.getInputs(SESSION_ID)).toEqual([{ kind: "paste", data: DICTATED_TEXT }]),
+      expect(server.getInputs(SESSION_ID)).toEqual([
+        { kind: "paste", data: DICTATED_TEXT },
+        { kind: "keys", data: "\r" },
+      ]),
     );
   });
 
@@ -183,6 +186,17 @@ describe("without a connection", () => {
 
     expect(await screen.findByText(/^Not sent: too much/)).toBeOnTheScreen();
     expect(screen.getByText("4096 keys waiting")).toBeOnTheScreen();
+  });
+
+  test("keeps dictated text in its sheet", async () => {
+    await renderOfflineTerminal();
+    await pressButton("Dictate");
+    await pressButton("Stop");
+
+    await pressButton("Send");
+
+    expect(await screen.findByText(/the terminal isn't connected/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue(DICTATED_TEXT)).toBeOnTheScreen();
   });
 
   test("asks before leaving with unsent keys", async () => {

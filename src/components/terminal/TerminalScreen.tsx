@@ -78,7 +78,7 @@ function SessionTerminal({ sessionId, terminal }: SessionTerminalProps): ReactNo
         </>
       )}
       {isDictating && (
-        <DictationSheet onClose={() => setIsDictating(false)} onSend={terminal.input.insertText} />
+        <DictationSheet onClose={() => setIsDictating(false)} onSend={terminal.input.submitText} />
       )}
       <LeaveGuard
         detail={`${formatCount(queuedKeyCount, "key")} you typed will be discarded.`}

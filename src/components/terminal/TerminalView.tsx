@@ -20,7 +20,7 @@ import { HistoryNotice } from "./HistoryNotice";
 interface TerminalViewProps {
   terminal: TerminalStore;
   onTap: () => void;
-  /** Floats over the bottom of the terminal. */
+  /** Floats over the bottom of the terminal while it is not live. */
   children: ReactNode;
 }
 
@@ -69,7 +69,7 @@ export function TerminalView({ terminal, onTap, children }: TerminalViewProps): 
       />
       {isFrozen && <View style={styles.dimmer} testID="terminal-dimmer" />}
       <HistoryNotice status={historyStatus} />
-      <View style={styles.footer}>
+      <View style={[styles.footer, isFrozen && styles.fullWidth]}>
         {isScrolled && (
           <View style={styles.scrollButton}>
             <IconButton
@@ -104,12 +104,11 @@ const styles = StyleSheet.create({
   },
   footer: {
     position: "absolute",
-    left: spacing.lg,
     right: spacing.lg,
     bottom: spacing.md,
     alignItems: "center",
     gap: spacing.sm,
-    pointerEvents: "box-none",
   },
+  fullWidth: { left: spacing.lg },
   scrollButton: { alignSelf: "flex-end" },
 });

@@ -49,15 +49,19 @@ export function createSelectionRenderer(viewport: Viewport, selection: Selection
     moveHandle(startHandle, "left", first);
     moveHandle(endHandle, "right", { x: last.x + cell.width, y: last.y });
 
-    // The button goes above the selection if it fits there, otherwise below the end handle.
+    // The button goes above the selection, below the end handle, or else in the middle of the view.
     const { offsetWidth, offsetHeight } = copyButton;
     const { width, height } = viewport.getSize();
-    const above = first.y - offsetHeight - BUTTON_MARGIN;
-    const y = above >= 0 ? above : last.y + cell.height + HANDLE_HEIGHT;
+    const maximumY = height - offsetHeight;
+    const candidates = [
+      first.y - offsetHeight - BUTTON_MARGIN,
+      last.y + cell.height + HANDLE_HEIGHT,
+    ];
+    const y = candidates.find((value) => value >= 0 && value <= maximumY) ?? maximumY / 2;
     const x = (first.x + last.x + cell.width - offsetWidth) / 2;
     moveElement(copyButton, {
       x: clamp(x, BUTTON_MARGIN, width - offsetWidth - BUTTON_MARGIN),
-      y: clamp(y, 0, height - offsetHeight - BUTTON_MARGIN),
+      y,
     });
   }
 
