@@ -49,6 +49,22 @@ test("does not trust a prompt while a second command is in flight", () => {
   expect(terminal.getTypedText()).toBe("");
 });
 
+test("does not take the prompt that echoes a command typed ahead for the one after it", () => {
+  const terminal = createTrustedTerminal();
+  terminal.type("\rsu\r");
+  terminal.print(LINE_END + PROMPT);
+  terminal.print("su");
+  terminal.type("secret");
+  expect(terminal.getTypedText()).toBe("");
+});
+
+test("does not trust the shell's prompt text from a command that another client ran", () => {
+  const terminal = createTrustedTerminal();
+  terminal.print(`./ask${LINE_END}$ `);
+  terminal.type("secret");
+  expect(terminal.getTypedText()).toBe("");
+});
+
 test("does not trust a prompt that is repainted while Enter is in flight", () => {
   const terminal = createTrustedTerminal();
   terminal.type("\x1b[A\r");
@@ -131,14 +147,23 @@ describe("with any order of typing, execution and delivery", () => {
     password: textArbitrary,
   });
   const stepArbitrary = fc.constantFrom(
-    ...(["type", "type", "run", "run", "deliverChunk", "deliverAll", "settle"] as const),
+    ...([
+      "typeLine",
+      "type",
+      "run",
+      "run",
+      "deliverChunk",
+      "deliverChunk",
+      "deliverAll",
+      "settle",
+    ] as const),
     ...(["type", "type", "run", "deliverChunk", "settle", "wait", "snapshot"] as const),
   );
 
   test("never draws a key that a program reads without echo", () => {
     let predictionCount = 0;
     const property = fc.property(
-      fc.array(commandArbitrary, { minLength: 2, maxLength: 6 }),
+      fc.array(commandArbitrary, { minLength: 6, maxLength: 10 }),
       fc.array(stepArbitrary, { minLength: 80, maxLength: 160 }),
       (commands, steps) => {
         const terminal = createTrustedTerminal({ columnCount: 30 });
@@ -146,6 +171,11 @@ describe("with any order of typing, execution and delivery", () => {
         const deliver = (chunkCount: number) => terminal.print(shell.takeOutput(chunkCount));
         const actions = {
           type: () => terminal.type(shell.typeNextKey()),
+          typeLine() {
+            let key;
+            do terminal.type((key = shell.typeNextKey()));
+            while (key !== "\r" && key !== "");
+          },
           run: shell.runStep,
           deliverChunk: () => deliver(1),
           deliverAll: () => deliver(Infinity),
@@ -164,7 +194,7 @@ describe("with any order of typing, execution and delivery", () => {
         }
       },
     );
-    fc.assert(property, { seed: 6, numRuns: 300, endOnFailure: true });
+    fc.assert(property, { seed: 6, numRuns: 500, endOnFailure: true });
     expect(predictionCount).toBeGreaterThan(300);
   });
 });

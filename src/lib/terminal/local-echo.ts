@@ -34,9 +34,9 @@ export interface LocalEcho {
   dispose(): void;
 }
 
-/** A key whose effect has not been seen. Placeholder keys have no `sent`. */
+/** A key whose effect has not been seen. Placeholder keys have no `sentAt`. */
 interface PendingKey extends Key {
-  sent?: { time: number; rowIndex: number; editorStartCount: number };
+  sentAt?: number;
 }
 
 /** Stands for the cause of a change that no pending key explains. */
@@ -55,6 +55,8 @@ export function createLocalEcho(initialLine: CursorLine, onExpire: () => void): 
   let line = initialLine;
   /** While no line is known to echo: the screen that later text is compared with. */
   let baseline = line;
+  /** The screen at the last key or confirmed echo. A pending Enter cannot have run before it. */
+  let inputLine = line;
   let echoingLine: EchoingLine | undefined;
   /** An unknown key stands for input that may have been sent and is not in this list. */
   let pendingKeys: PendingKey[] = [UNKNOWN_KEY];
@@ -82,6 +84,7 @@ export function createLocalEcho(initialLine: CursorLine, onExpire: () => void): 
   function confirmKeys(keyCount: number, promptLength: number): void {
     pendingKeys = pendingKeys.slice(keyCount);
     echoingLine = { promptLength, hasEchoed: true };
+    inputLine = line;
     clearExpiryTimer();
   }
 
@@ -111,7 +114,7 @@ export function createLocalEcho(initialLine: CursorLine, onExpire: () => void): 
     if (otherKeyCount !== undefined || !UNMASKED_PATTERN.test(echo.join(""))) return;
     if (echo.length < DISTINCTIVE_ECHO_LENGTH && mayMatchOtherLine(pendingKeys, keyCount)) return;
     // An old key may be part of a password, and the text may come from another client.
-    if (Date.now() - (pendingKeys[keyCount - 1]?.sent?.time ?? 0) > getEchoTimeoutMs()) return;
+    if (Date.now() - (pendingKeys[keyCount - 1]?.sentAt ?? 0) > getEchoTimeoutMs()) return;
     prompts.recordEcho(baseline);
     confirmKeys(keyCount, prompts.getPromptLength(baseline));
   }
@@ -140,9 +143,8 @@ export function createLocalEcho(initialLine: CursorLine, onExpire: () => void): 
       if (!echoingLine && isFirstKey && prompts.isAtTrustedPrompt(line)) {
         echoingLine = { promptLength: line.beforeCursor.length, hasEchoed: false };
       }
-      const { rowIndex, editorStartCount } = line;
-      const sent = { time: Date.now(), rowIndex, editorStartCount };
-      pendingKeys.push(...keys.map((key) => ({ ...key, sent })));
+      inputLine = line;
+      pendingKeys.push(...keys.map((key) => ({ ...key, sentAt: Date.now() })));
       if (data.length > MAX_PENDING_KEY_COUNT || pendingKeys.length > MAX_PENDING_KEY_COUNT) {
         forgetPosition();
       }
@@ -156,7 +158,7 @@ export function createLocalEcho(initialLine: CursorLine, onExpire: () => void): 
       if (echoingLine) followEcho(echoingLine, next);
       else detectEcho(next);
       prompts.inspectCommand(line.beforeCursor.join(""));
-      if (hasEditorRestarted(pendingKeys, line)) pendingKeys = [];
+      if (isOneSubmittedLine(pendingKeys) && hasEditorRestarted(inputLine, line)) pendingKeys = [];
       updateExpiryTimer();
     },
     recordSnapshot(next) {
@@ -193,20 +195,19 @@ function getAppendedCells(before: CursorLine, after: CursorLine): Cells | undefi
 
 /** True if Tab or the history may have printed text that matches a key from another line. */
 function mayMatchOtherLine(keys: PendingKey[], keyCount: number): boolean {
-  const mayPrintText = ({ kind, sent }: PendingKey): boolean =>
-    kind === "edit" || (kind === "unknown" && sent !== undefined);
+  const mayPrintText = ({ kind, sentAt }: PendingKey): boolean =>
+    kind === "edit" || (kind === "unknown" && sentAt !== undefined);
   const hasSubmit = keys.some(({ kind }) => kind === "submit");
   return keys.slice(hasSubmit ? 0 : keyCount).some(mayPrintText);
 }
 
-/** True if `keys` are exactly one submitted line, and the editor has since started another. */
-function hasEditorRestarted(keys: PendingKey[], line: CursorLine): boolean {
-  const last = keys.at(-1);
+function isOneSubmittedLine(keys: PendingKey[]): boolean {
   return (
-    last?.kind === "submit" &&
-    last.sent !== undefined &&
-    line.editorStartCount > last.sent.editorStartCount &&
-    line.rowIndex > last.sent.rowIndex &&
+    keys.at(-1)?.kind === "submit" &&
     keys.slice(0, -1).every(({ kind }) => kind !== "submit" && kind !== "unknown")
   );
+}
+
+function hasEditorRestarted(before: CursorLine, after: CursorLine): boolean {
+  return after.editorStartCount > before.editorStartCount && after.rowIndex > before.rowIndex;
 }
