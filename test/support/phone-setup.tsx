@@ -23,15 +23,6 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   ...require("@gorhom/bottom-sheet/mock"),
 }));
 
-jest.mock("@legendapp/list/react-native", () => {
-  const { FlatList } = require("react-native");
-  return {
-    LegendList: (props) => (
-      <FlatList initialNumToRender={100} {...props} maintainVisibleContentPosition={undefined} />
-    ),
-  };
-});
-
-jest.mock("@legendapp/list/keyboard", () => ({
-  KeyboardAwareLegendList: require("../fakes/fake-keyboard-list").FakeKeyboardList,
+jest.mock("@legendapp/list/react-native", () => ({
+  LegendList: require("../fakes/fake-legend-list").FakeLegendList,
 }));

@@ -3,8 +3,6 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Mic from "lucide-react-native/icons/mic";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 import { DictationSheet } from "@/components/dictation/DictationSheet";
@@ -29,7 +27,6 @@ export function ReplyBox({ sessionId, agentName, isEnded, onSend }: ReplyBoxProp
   const session = useSession(sessionId);
   const draft = useSelector(() => drafts.getDraft(sessionId));
   const canSend = useIsConnected() && !isEnded;
-  const insets = useSafeAreaInsets();
   const [isFocused, setIsFocused] = useState(false);
   const [isDictating, setIsDictating] = useState(false);
   const isDraftBlank = draft.trim() === "";
@@ -48,48 +45,41 @@ export function ReplyBox({ sessionId, agentName, isEnded, onSend }: ReplyBoxProp
   }
 
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <View style={styles.dock(insets.bottom)}>
-        {canSend && session?.status === "running" && <RunningBar session={session} />}
-        {!(isEnded && isDraftBlank) && (
-          <View style={[styles.box, isFocused && styles.focused]}>
-            <ReplyField
-              onBlur={() => setIsFocused(false)}
-              onChangeText={(text) => drafts.setDraft(sessionId, text)}
-              onFocus={() => setIsFocused(true)}
-              placeholder={`Reply to ${agentName}`}
-              value={draft}
-            />
-            <IconButton
-              icon={Mic}
-              isDisabled={!canSend}
-              label="Dictate"
-              onPress={() => setIsDictating(true)}
-            />
-            <IconButton
-              icon={ArrowUp}
-              isDisabled={!canSend || isDraftBlank}
-              label="Send reply"
-              onPress={sendDraft}
-              variant="primary"
-            />
-          </View>
-        )}
-      </View>
+    <View style={styles.dock}>
+      {canSend && session?.status === "running" && <RunningBar session={session} />}
+      {!(isEnded && isDraftBlank) && (
+        <View style={[styles.box, isFocused && styles.focused]}>
+          <ReplyField
+            onBlur={() => setIsFocused(false)}
+            onChangeText={(text) => drafts.setDraft(sessionId, text)}
+            onFocus={() => setIsFocused(true)}
+            placeholder={`Reply to ${agentName}`}
+            value={draft}
+          />
+          <IconButton
+            icon={Mic}
+            isDisabled={!canSend}
+            label="Dictate"
+            onPress={() => setIsDictating(true)}
+          />
+          <IconButton
+            icon={ArrowUp}
+            isDisabled={!canSend || isDraftBlank}
+            label="Send reply"
+            onPress={sendDraft}
+            variant="primary"
+          />
+        </View>
+      )}
       {isDictating && (
         <DictationSheet onClose={() => setIsDictating(false)} onSend={sendDictatedText} />
       )}
-    </KeyboardStickyView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  dock: (bottomInset: number) => ({
-    paddingHorizontal: spacing.lg,
-    paddingTop: 6,
-    paddingBottom: bottomInset + spacing.sm,
-    backgroundColor: colors.background,
-  }),
+  dock: { paddingHorizontal: spacing.lg, paddingTop: 6, paddingBottom: spacing.sm },
   box: {
     flexDirection: "row",
     alignItems: "flex-end",

@@ -1,7 +1,5 @@
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import type { ReactNode } from "react";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Icon } from "@/components/ui/icon";
@@ -15,30 +13,27 @@ interface ScrollToEndButtonProps {
 }
 
 export function ScrollToEndButton({ hasInputRequest, onPress }: ScrollToEndButtonProps): ReactNode {
-  const insets = useSafeAreaInsets();
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }} style={POSITION_STYLE}>
-      <Touchable
-        aria-label={hasInputRequest ? "Needs you. Go to the question" : "Go to the newest message"}
-        onPress={onPress}
-        style={styles.button}
-      >
-        <Icon color={hasInputRequest ? "warning" : "text"} source={ArrowDown} />
-        {hasInputRequest && (
-          <Text color="warning" variant="label">
-            Needs you
-          </Text>
-        )}
-      </Touchable>
-    </KeyboardStickyView>
+    <Touchable
+      aria-label={hasInputRequest ? "Needs you. Go to the question" : "Go to the newest message"}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Icon color={hasInputRequest ? "warning" : "text"} source={ArrowDown} />
+      {hasInputRequest && (
+        <Text color="warning" variant="label">
+          Needs you
+        </Text>
+      )}
+    </Touchable>
   );
 }
 
-// A plain object, because a Unistyles style does not reach KeyboardStickyView.
-const POSITION_STYLE = { position: "absolute", bottom: spacing.sm, alignSelf: "center" } as const;
-
 const styles = StyleSheet.create({
   button: {
+    position: "absolute",
+    bottom: spacing.sm,
+    alignSelf: "center",
     minHeight: sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",

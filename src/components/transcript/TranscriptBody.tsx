@@ -5,7 +5,8 @@ import MessageSquare from "lucide-react-native/icons/message-square";
 import Power from "lucide-react-native/icons/power";
 import { useRef, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 import { ConnectionBanner } from "@/components/servers/ConnectionBanner";
@@ -50,6 +51,7 @@ export function TranscriptBody({
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const isSpaceLimited =
     useWindowDimensions().height < MIN_BANNER_WINDOW_HEIGHT && isKeyboardVisible;
+  const insets = useSafeAreaInsets();
   const listRef = useRef<LegendListRef>(null);
 
   const replies = pendingReplies.filter((reply) => reply.sessionId === sessionId);
@@ -85,20 +87,26 @@ export function TranscriptBody({
   }
 
   return (
-    <>
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      style={{ flex: 1, marginBottom: insets.bottom }}
+    >
       <View style={isSpaceLimited && styles.hidden}>
         {isEnded && hasRows && <ScreenBanner {...ENDED_STATE} tone="neutral" />}
         {!isEnded && (window || hasRows) && <SyncBanner transcript={transcript} />}
         <FallbackBanner session={session} />
       </View>
-      <View style={styles.content}>{renderContent()}</View>
+      <View style={styles.content} testID="transcript-content">
+        {renderContent()}
+      </View>
       <ReplyBox
         agentName={agentName}
         isEnded={isEnded}
         onSend={() => void listRef.current?.scrollToEnd({ animated: false })}
         sessionId={sessionId}
       />
-    </>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,7 +1,5 @@
-import { KeyboardAwareLegendList } from "@legendapp/list/keyboard";
-import type { LegendListRef } from "@legendapp/list/react-native";
+import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { useEffect, useState, type ReactNode, type RefObject } from "react";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { LinkSheet } from "@/components/ui/link-sheet";
 import { LIST_KEYBOARD_PROPS } from "@/components/ui/list";
@@ -28,6 +26,10 @@ interface TranscriptListProps {
   listRef: RefObject<LegendListRef | null>;
 }
 
+/**
+ * The screen shrinks this list for the keyboard. `KeyboardAwareLegendList` is not used, because in
+ * Chromium it loses the scroll offset when a page is prepended.
+ */
 export function TranscriptList({
   sessionId,
   agentName,
@@ -35,7 +37,6 @@ export function TranscriptList({
   rows,
   listRef,
 }: TranscriptListProps): ReactNode {
-  const insets = useSafeAreaInsets();
   const isConnected = useIsConnected();
   const inputRequest = useSession(sessionId)?.inputRequest;
   const isRequestArmed = useIsRequestArmed(inputRequest?.id);
@@ -89,7 +90,7 @@ export function TranscriptList({
 
   return (
     <>
-      <KeyboardAwareLegendList
+      <LegendList
         alignItemsAtEnd
         contentContainerStyle={CONTENT_STYLE}
         data={rows}
@@ -98,8 +99,6 @@ export function TranscriptList({
         getItemType={(row) => row.type}
         initialScrollAtEnd
         itemsAreEqual={areRowsEqual}
-        keyboardLiftBehavior="whenAtEnd"
-        keyboardOffset={insets.bottom}
         keyExtractor={(row) => row.key}
         ListHeaderComponent={<OlderEntriesHeader transcript={transcript} />}
         maintainScrollAtEnd={MAINTAIN_SCROLL_AT_END}
@@ -112,7 +111,6 @@ export function TranscriptList({
         ref={listRef}
         renderItem={renderRow}
         style={LIST_STYLE}
-        testID="transcript-list"
         {...LIST_KEYBOARD_PROPS}
       />
       {!isNearEnd && (
