@@ -2,7 +2,8 @@ import { createControlParser, type ControlMessage } from "./control-parser";
 import type { TmuxCli, TmuxCommand } from "./tmux-cli";
 
 export interface ControlListener {
-  onOutput(paneId: string, data: Uint8Array): void;
+  /** `isLate` means that tmux has a backlog of output for this client. */
+  onOutput(paneId: string, data: Uint8Array, isLate: boolean): void;
   onNotification(name: string, fields: string[]): void;
   /** Called if tmux ends an attached client. It is not called after `close`. */
   onExit(): void;
@@ -25,8 +26,15 @@ interface PendingRequest {
   reject(error: unknown): void;
 }
 
-/** tmux drops a pane's output and sends `%pause` when the client is this far behind. */
-const PAUSE_AFTER_SECONDS = 1;
+/**
+ * tmux drops a pane's output and sends `%pause` when the client is this far behind. It only bounds
+ * tmux's memory while this process is suspended: tmux 3.3 can withhold queued replies after it.
+ */
+const PAUSE_AFTER_SECONDS = 10;
+/** Output that tmux buffered for longer is late. A lower value costs more snapshots. */
+const MAX_AGE_MS = 200;
+/** Replies are queued behind output, so this bounds the delay of Ctrl-C during a flood. */
+const MAX_AGE_BEFORE_REPLY_MS = 20;
 
 /** Attaches a control-mode client that does not affect any window's size until it sets one. */
 export function attachControlClient(
@@ -74,7 +82,10 @@ export function attachControlClient(
     function handleMessage(message: ControlMessage): void {
       if (message.type === "reply") return handleReply(message.isError, message.lines);
       if (state === "closed") return;
-      if (message.type === "output") return listener.onOutput(message.paneId, message.data);
+      if (message.type === "output") {
+        const maxAgeMs = requests.length > 0 ? MAX_AGE_BEFORE_REPLY_MS : MAX_AGE_MS;
+        return listener.onOutput(message.paneId, message.data, message.ageMs > maxAgeMs);
+      }
       if (state === "attached") return listener.onNotification(message.name, message.fields);
       // A command that arrives before this notification runs without a session.
       if (message.name !== "%session-changed") return;

@@ -7,12 +7,19 @@ const GUARD = "1700000000 42 1";
 const outputArbitrary = fc.record({
   type: fc.constant("output" as const),
   paneId: fc.nat().map((id) => `%${id}`),
+  ageMs: fc.nat(),
   data: fc.uint8Array({ maxLength: 200 }),
 });
 
 const replyLineArbitrary = fc.oneof(
   fc.string({ unit: "grapheme" }),
-  fc.constantFrom("%end", "%end 1700000000 41 1", `%begin ${GUARD}`, "%output %1 x", "%exit"),
+  fc.constantFrom(
+    "%end",
+    "%end 1700000000 41 1",
+    `%begin ${GUARD}`,
+    "%extended-output %1 0 : x",
+    "%exit",
+  ),
 );
 
 const messageArbitrary: fc.Arbitrary<ControlMessage> = fc.oneof(
@@ -40,7 +47,10 @@ function escapeOutput(data: Uint8Array) {
 
 function encodeMessage(message: ControlMessage) {
   if (message.type === "output") {
-    return Buffer.from(`%output ${message.paneId} ${escapeOutput(message.data)}\n`, "latin1");
+    return Buffer.from(
+      `%extended-output ${message.paneId} ${message.ageMs} : ${escapeOutput(message.data)}\n`,
+      "latin1",
+    );
   }
   const lines =
     message.type === "reply"
@@ -66,10 +76,10 @@ test("parses any sequence of messages from chunks of any size", () => {
   );
 });
 
-test("decodes any bytes in extended output", () => {
+test("skips the header fields that a later tmux adds to output", () => {
   fc.assert(
-    fc.property(outputArbitrary, fc.nat(), (output, age) => {
-      const line = `%extended-output ${output.paneId} ${age} : ${escapeOutput(output.data)}\n`;
+    fc.property(outputArbitrary, fc.stringMatching(/^[a-z0-9]{1,20}$/), (output, field) => {
+      const line = `%extended-output ${output.paneId} ${output.ageMs} ${field} : ${escapeOutput(output.data)}\n`;
       expect(parseStream(Buffer.from(line, "latin1"))).toEqual([output]);
     }),
   );

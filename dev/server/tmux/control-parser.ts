@@ -1,5 +1,6 @@
 export type ControlMessage =
-  | { type: "output"; paneId: string; data: Uint8Array }
+  /** `ageMs` is how long tmux buffered `data`. */
+  | { type: "output"; paneId: string; ageMs: number; data: Uint8Array }
   | { type: "reply"; isError: boolean; lines: string[] }
   | { type: "notification"; name: string; fields: string[] };
 
@@ -7,9 +8,9 @@ const LINE_FEED = 0x0a;
 const BACKSLASH = 0x5c;
 const DIGIT_ZERO = 0x30;
 const MAX_OUTPUT_HEADER_BYTES = 80;
-const OUTPUT_HEADER_PATTERN = /^%(?:output (%\d+)|extended-output (%\d+) [^:]*:) /;
+const OUTPUT_HEADER_PATTERN = /^%extended-output (%\d+) (\d+) [^:]*: /;
 
-/** Returns a function that accepts the output of `tmux -C` in chunks of any size. */
+/** Returns a function that accepts the output of a `pause-after` control client in any chunks. */
 export function createControlParser(
   onMessage: (message: ControlMessage) => void,
 ): (chunk: Buffer) => void {
@@ -36,7 +37,7 @@ export function createControlParser(
     const header = OUTPUT_HEADER_PATTERN.exec(line.toString("latin1", 0, MAX_OUTPUT_HEADER_BYTES));
     if (header) {
       const data = decodeOutput(line.subarray(header[0].length));
-      return onMessage({ type: "output", paneId: header[1] ?? header[2] ?? "", data });
+      return onMessage({ type: "output", paneId: header[1] ?? "", ageMs: Number(header[2]), data });
     }
     const [name = "", ...fields] = line.toString().split(" ");
     if (name === "%begin") block = { guard: fields.join(" "), lines: [] };

@@ -63,7 +63,7 @@ test.each([
   ["the alternate screen", "shell\x1b[?1049h\x1b[H\x1b[7meditor\x1b[m\x1b[5;9H"],
   ["key and mouse modes", "\x1b[?1h\x1b=\x1b[?1002h\x1b[?1006h\x1b[4h\x1b[?7l"],
   ["a scroll region in origin mode", "top\x1b[3;10r\x1b[?6h\x1b[2;4Hinside"],
-  ["text that imitates control mode", "%end 1 1 1\r\n%output %0 x\r\n%exit"],
+  ["text that imitates control mode", "%end 1 1 1\r\n%extended-output %0 0 : x\r\n%exit"],
 ])("reproduces %s", async (_name, output) => {
   const { phone } = await attachAfter(output);
   expect(describeScreen(await phone.getTerminal())).toEqual(describeScreen(await emulate(output)));

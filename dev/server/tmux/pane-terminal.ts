@@ -46,6 +46,7 @@ export function createPaneTerminal(options: PaneTerminalOptions): PaneTerminal {
   /** The size of the last snapshot, while output still reproduces the screen. */
   let validSize: TerminalSize | undefined;
   let hasUncheckedErase = false;
+  let isSkippingBacklog = false;
   let historyTimer: ReturnType<typeof setTimeout> | undefined;
   let isClosed = false;
 
@@ -60,6 +61,7 @@ export function createPaneTerminal(options: PaneTerminalOptions): PaneTerminal {
   async function connect(): Promise<Connection> {
     attachedSessionId = await options.getTmuxSessionId();
     pausedPaneIds.clear();
+    isSkippingBacklog = false;
     const client = await attachControlClient(tmux, attachedSessionId, {
       onOutput: handleOutput,
       onNotification: handleNotification,
@@ -97,9 +99,10 @@ export function createPaneTerminal(options: PaneTerminalOptions): PaneTerminal {
     listener.onInvalidate();
   }
 
-  function handleOutput(outputPaneId: string, data: Uint8Array): void {
+  function handleOutput(outputPaneId: string, data: Uint8Array, isLate: boolean): void {
     if (outputPaneId !== paneId) return pausePane(outputPaneId);
     if (isClosed) return;
+    if (isLate) skipBacklog(["pause", "continue"]);
     if (tail.append(data)) handleErase();
     listener.onOutput(data);
     historyTimer ??= setTimeout(refreshHistory, HISTORY_REFRESH_DELAY_MS);
@@ -110,6 +113,20 @@ export function createPaneTerminal(options: PaneTerminalOptions): PaneTerminal {
     if (pausedPaneIds.has(otherPaneId)) return;
     pausedPaneIds.add(otherPaneId);
     runInBackground(({ client }) => client.run([["refresh-client", "-A", `${otherPaneId}:pause`]]));
+  }
+
+  /** `pause` discards the output that tmux has buffered, and `continue` resumes after the gap. */
+  function skipBacklog(actions: ("pause" | "continue")[]): void {
+    if (isSkippingBacklog) return;
+    isSkippingBacklog = true;
+    const commands = actions.map((action) => ["refresh-client", "-A", `${paneId}:${action}`]);
+    runInBackground(({ client }) =>
+      client.run(commands, () => {
+        isSkippingBacklog = false;
+        tail.clear();
+        invalidate();
+      }),
+    );
   }
 
   /** tmux moves an erased primary screen to its history, which a client's emulator does not. */
@@ -126,11 +143,7 @@ export function createPaneTerminal(options: PaneTerminalOptions): PaneTerminal {
 
   function handleNotification(name: string, fields: string[]): void {
     if (name === "%pause" && fields[0] === paneId) {
-      tail.clear();
-      runInBackground(async ({ client }) => {
-        await client.run([["refresh-client", "-A", `${paneId}:continue`]]);
-        invalidate();
-      });
+      skipBacklog(["continue"]);
     } else if (name === "%layout-change") {
       runInBackground(async ({ client, sizer }) => {
         await sizer.handleLayoutChange();
@@ -170,6 +183,9 @@ export function createPaneTerminal(options: PaneTerminalOptions): PaneTerminal {
         const screen = createSnapshot(replies, history, tail.getParserState());
         validSize = { columnCount: screen.columnCount, rowCount: screen.rowCount };
         hasUncheckedErase = false;
+        // The snapshot has anchored the history. In a flood, a refresh would capture all of it.
+        clearTimeout(historyTimer);
+        historyTimer = undefined;
         onCapture(screen);
       });
     },

@@ -1,0 +1,45 @@
+import { EventEmitter } from "node:events";
+
+import { attachControlClient } from "./control-client";
+
+/** A scripted process stands in for tmux, which falls behind only under load. */
+async function attachToScriptedTmux() {
+  const child = Object.assign(new EventEmitter(), {
+    stdin: { write() {} },
+    stdout: new EventEmitter(),
+  });
+  const lateFlags: boolean[] = [];
+  const attachment = attachControlClient({ spawnClient: () => child } as never, "$0", {
+    onOutput: (_paneId, _data, isLate) => lateFlags.push(isLate),
+    onNotification() {},
+    onExit() {},
+  });
+  const print = (...lines: string[]) =>
+    child.stdout.emit("data", Buffer.from(`${lines.join("\n")}\n`));
+  print("%session-changed $0 work");
+  return { client: await attachment, lateFlags, print };
+}
+
+test("reports output as late when tmux has a long backlog", async () => {
+  const { lateFlags, print } = await attachToScriptedTmux();
+  print("%extended-output %1 100 : a", "%extended-output %1 500 : b");
+  expect(lateFlags).toEqual([false, true]);
+});
+
+test("reports a short backlog as late while a reply is queued behind it", async () => {
+  const { client, lateFlags, print } = await attachToScriptedTmux();
+  void client.run([["list-panes"]]);
+  print("%extended-output %1 0 : a", "%extended-output %1 100 : b");
+  expect(lateFlags).toEqual([false, true]);
+});
+
+test("answers the next request after an error cancels the rest of a command line", async () => {
+  const { client, print } = await attachToScriptedTmux();
+  const failed = client.run([["kill-pane"], ["list-panes"]]);
+  const next = client.run([["list-panes"]]);
+
+  print("%begin 1 1 1", "can't find pane", "%error 1 1 1", "%begin 1 2 1", "%0", "%end 1 2 1");
+
+  await expect(failed).rejects.toThrow("can't find pane");
+  await expect(next).resolves.toEqual([["%0"]]);
+});
