@@ -53,7 +53,7 @@ test("holds the first prompt until the desktop trusts a new directory", async ({
   await createCodexHome(accountDirectory, model.url, tmux.homeDirectory);
   execFileSync("git", ["init", "--quiet", tmux.directory]);
   const agent = await startAgent({ firstPrompt: "Hello" });
-  await agent.expectSession({ status: "needsInput", inputRequest: { options: [] } });
+  await agent.expectSession({ status: "needsInput", inputRequest: { requiresTerminal: true } });
 
   await agent.pressKeys("Enter");
 

@@ -106,8 +106,9 @@ export function createAgentSession(options: AgentSessionOptions): AgentSession {
   function getUnknownDialogStatus(): SessionPatch {
     unknownDialog ??= { id: randomUUID(), firstSeenTimeMs: Date.now() };
     if (Date.now() - unknownDialog.firstSeenTimeMs < UNKNOWN_DIALOG_DELAY_MS) return {};
-    const question = `${agent.type.displayName} has a question. Open the terminal to answer it.`;
-    return { status: "needsInput", inputRequest: { id: unknownDialog.id, question, options: [] } };
+    const question = `${agent.type.displayName} has a question in its terminal.`;
+    const inputRequest = { id: unknownDialog.id, question, options: [], requiresTerminal: true };
+    return { status: "needsInput", inputRequest };
   }
 
   async function sendFirstPrompt(): Promise<void> {

@@ -49,10 +49,8 @@ async function listTranscripts(directory: string): Promise<{ filePath: string; s
 }
 
 function createWindow(limit: CodexRateLimit): RateLimitWindow {
-  const resetTimeMs = limit.resets_at * 1000;
-  const usedPercent =
-    resetTimeMs <= Date.now() ? 0 : Math.max(0, Math.min(100, limit.used_percent));
-  const resetsAt = new Date(resetTimeMs).toISOString();
+  const usedPercent = Math.max(0, Math.min(100, limit.used_percent));
+  const resetsAt = new Date(limit.resets_at * 1000).toISOString();
   return { name: getWindowName(limit.window_minutes), usedPercent, resetsAt };
 }
 

@@ -9,6 +9,8 @@ import { parseJson } from "../json-parser";
 import { parseRecord, type CodexFileChange, type CodexItem } from "./codex-records";
 
 const DENIED_TEXT = "Denied.";
+/** Keeps a transcript page within a client's request timeout on a slow link. */
+const MAX_TOOL_TEXT_LENGTH = 65_536;
 const TOOL_NAME_BY_COMMAND_TYPE: Record<string, string> = {
   read: "read",
   search: "search",
@@ -79,7 +81,9 @@ function createEntry(item: CodexItem): NewEntry {
   }
 }
 
-function createToolEntry(name: string, summary: string, text: string): NewEntry {
+function createToolEntry(name: string, summary: string, fullText: string): NewEntry {
+  const isTooLong = fullText.length > MAX_TOOL_TEXT_LENGTH;
+  const text = isTooLong ? `${fullText.slice(0, MAX_TOOL_TEXT_LENGTH)}\n… truncated` : fullText;
   return { role: "tool", text, tool: { name, summary } };
 }
 
