@@ -72,8 +72,9 @@ export function bindInteractions(
     postEvent({ type: "copyRequested", text: selection.getText() });
     selection.clear();
   });
-  // The page must not take the focus from the app's text input, or open the system's own menu.
-  for (const type of ["mousedown", "contextmenu"]) {
-    document.addEventListener(type, (event) => event.preventDefault());
+  // The defaults take the focus from the app's text input, open the system's menu, and start an
+  // invisible fling, during which Chromium drops the click of the next tap.
+  for (const type of ["mousedown", "contextmenu", "touchmove"]) {
+    document.addEventListener(type, (event) => event.preventDefault(), { passive: false });
   }
 }
