@@ -166,46 +166,37 @@ test("follows live entries while at the end", async ({ page, server, openTranscr
   await expect(getMessage(page, 39)).toBeInViewport({ ratio: 1 });
 });
 
-test("does not follow live entries while scrolled back", async ({
-  page,
-  server,
-  openTranscript,
-}) => {
-  await openTranscript({ entryCount: 40 });
-  await expect(getMessage(page, 39)).toBeInViewport();
-  await scrollBackTo(page, 20);
-  const [top, scrollHeight] = [await getTop(page, 20), await getScrollHeight(page)];
+test.describe("while scrolled back", () => {
+  test.beforeEach(async ({ page, openTranscript }) => {
+    await openTranscript({ entryCount: 40 });
+    await expect(getMessage(page, 39)).toBeInViewport();
+    await scrollBackTo(page, 20);
+  });
 
-  appendMessages(server, ["Message 40"]);
+  test("does not follow live entries", async ({ page, server }) => {
+    const [top, scrollHeight] = [await getTop(page, 20), await getScrollHeight(page)];
 
-  await expect.poll(() => getScrollHeight(page)).toBeGreaterThan(scrollHeight);
-  expect(await getTop(page, 20)).toBeCloseTo(top, 0);
-});
+    appendMessages(server, ["Message 40"]);
 
-test("leads back to a request that arrives while scrolled back", async ({
-  page,
-  server,
-  openTranscript,
-}) => {
-  await openTranscript({ entryCount: 40 });
-  await expect(getMessage(page, 39)).toBeInViewport();
-  await scrollBackTo(page, 20);
-  requestApproval(server, "npm test");
+    await expect.poll(() => getScrollHeight(page)).toBeGreaterThan(scrollHeight);
+    expect(await getTop(page, 20)).toBeCloseTo(top, 0);
+  });
 
-  await getButton(page, "Needs you. Go to the question").tap();
+  test("leads back to a request that arrives", async ({ page, server }) => {
+    requestApproval(server, "npm test");
 
-  await expect(getButton(page, "Allow")).toBeInViewport({ ratio: 1 });
-});
+    await getButton(page, "Needs you. Go to the question").tap();
 
-test("scrolls to a reply that is sent while scrolled back", async ({ page, openTranscript }) => {
-  await openTranscript({ entryCount: 40 });
-  await expect(getMessage(page, 39)).toBeInViewport();
-  await scrollBackTo(page, 20);
-  await page.getByLabel("Reply", { exact: true }).fill("Run the tests");
+    await expect(getButton(page, "Allow")).toBeInViewport({ ratio: 1 });
+  });
 
-  await getButton(page, "Send reply").tap();
+  test("scrolls to a reply that is sent", async ({ page }) => {
+    await page.getByLabel("Reply", { exact: true }).fill("Run the tests");
 
-  await expect(page.getByTestId("transcript-content").getByText("Run the tests")).toBeInViewport({
-    ratio: 1,
+    await getButton(page, "Send reply").tap();
+
+    await expect(page.getByTestId("transcript-content").getByText("Run the tests")).toBeInViewport({
+      ratio: 1,
+    });
   });
 });

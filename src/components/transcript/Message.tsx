@@ -11,8 +11,10 @@ import { Markdown } from "./Markdown";
 import { MessageBubble } from "./MessageBubble";
 
 // Higher limits show more of a message inline, and lengthen the task that lays out its row.
-export const USER_MESSAGE_LIMITS: ChunkLimits = { maxLineCount: 30, maxLength: 2000 };
-const AGENT_MESSAGE_LIMITS: ChunkLimits = { maxLineCount: 120, maxLength: 10_000 };
+export const SHORT_PREVIEW_LIMITS: ChunkLimits = { maxLineCount: 30, maxLength: 2000 };
+const LONG_PREVIEW_LIMITS: ChunkLimits = { maxLineCount: 120, maxLength: 10_000 };
+/** A longer agent message is collapsed to a short preview, since most of it is out of view anyway. */
+const COLLAPSED_MESSAGE_LENGTH = 30_000;
 
 interface MessageProps {
   entry: WindowEntry;
@@ -22,7 +24,7 @@ interface MessageProps {
 
 export function UserMessage({ entry, isFirst }: MessageProps): ReactNode {
   const caption = useCaption(entry, isFirst ? "You" : undefined);
-  const preview = getFirstChunk(entry.text, USER_MESSAGE_LIMITS);
+  const preview = getFirstChunk(entry.text, SHORT_PREVIEW_LIMITS);
   return (
     <MessageBubble author="user" caption={caption} text={entry.text}>
       <Text selectable>{preview.trimEnd()}</Text>
@@ -43,7 +45,11 @@ export function AgentMessage({
   onLinkPress,
 }: AgentMessageProps): ReactNode {
   const caption = useCaption(entry, isFirst ? agentName : undefined);
-  const preview = getFirstChunk(entry.text, AGENT_MESSAGE_LIMITS);
+  const isCollapsed = entry.text.length > COLLAPSED_MESSAGE_LENGTH;
+  const preview = getFirstChunk(
+    entry.text,
+    isCollapsed ? SHORT_PREVIEW_LIMITS : LONG_PREVIEW_LIMITS,
+  );
   return (
     <MessageBubble author="agent" caption={caption} text={entry.text}>
       {/* The key keeps a recycled row from inheriting a scroll offset or a selection. */}

@@ -12,13 +12,13 @@ import { useIsConnected, useServer, useSession } from "@/hooks/use-server";
 import type { PendingReply } from "@/lib/transcript/pending-reply";
 import { getFirstChunk } from "@/lib/transcript/text-chunks";
 
-import { USER_MESSAGE_LIMITS } from "./Message";
+import { SHORT_PREVIEW_LIMITS } from "./Message";
 import { MessageBubble } from "./MessageBubble";
 
 const LABEL_BY_STATE = { sending: "Sending…", sent: "Sent", failed: "Not sent" };
 
 export function PendingReplyMessage({ reply }: { reply: PendingReply }): ReactNode {
-  const preview = getFirstChunk(reply.text, USER_MESSAGE_LIMITS);
+  const preview = getFirstChunk(reply.text, SHORT_PREVIEW_LIMITS);
   return (
     <View>
       <MessageBubble
