@@ -2,6 +2,7 @@ import type { HistoryLine } from "@/lib/protocol/records";
 import type { PageEvent } from "@/lib/terminal/page-messages";
 
 import { getVisibleLines } from "../../../test/support/terminal-page";
+import { waitUntil } from "../../../test/support/wait-until";
 import { createPageModel, type PageModel } from "./page-model";
 import { findUrlAt, getRangeText } from "./text-range";
 
@@ -96,7 +97,8 @@ describe("output", () => {
   test("saves a screen that a new page restores", async () => {
     const [page, nextPage] = [createPage(), createPage()];
     await page.writeSnapshot(listNumbers(1, 20).join("\r\n"));
-    const screen = page.viewport.getLiveScrollback().emulator.saveScreen();
+    await waitUntil(() => expect(page.events.at(-1)?.type).toBe("screenSaved"));
+    const { screen } = page.events.at(-1);
 
     await nextPage.handleCommand({ type: "restoreScreen", screen });
 
