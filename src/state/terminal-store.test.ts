@@ -3,6 +3,7 @@ import { createDemoServer } from "@/lib/demo/demo-server";
 
 import { createFakePhone } from "../../test/fakes/fake-phone";
 import { addCleanup } from "../../test/support/cleanup";
+import { INPUT_WARNING_DELAY_MS } from "./terminal-store";
 import { createTerminalsStore } from "./terminals-store";
 import { createToastStore } from "./toast-store";
 
@@ -26,6 +27,8 @@ async function createFixture() {
   await advanceTime();
 
   const calls: string[] = [];
+  const network = { isSilent: false };
+  const toasts = createToastStore();
   const channel = connection.getChannel()!;
   const { attachTerminal } = channel;
   channel.attachTerminal = async (request, onFrame) => {
@@ -33,6 +36,8 @@ async function createFixture() {
     const attachment = await attachTerminal(request, onFrame);
     return {
       ...attachment,
+      sendInput: (input) =>
+        network.isSilent ? new Promise(() => {}) : attachment.sendInput(input),
       resize(size) {
         calls.push(`resize ${size.columnCount}x${size.rowCount}`);
         attachment.resize(size);
@@ -46,10 +51,10 @@ async function createFixture() {
   const terminals = createTerminalsStore({
     adapters: phone.adapters,
     connection,
-    toasts: createToastStore(),
+    toasts,
     request: (send) => send(server.api),
   });
-  return { phone, terminals, calls };
+  return { phone, network, terminals, toasts, calls };
 }
 
 async function openTerminal() {
@@ -121,6 +126,31 @@ describe("attachment", () => {
     await advanceTime();
 
     expect(calls).toEqual(["attach 47x40", "detach"]);
+  });
+});
+
+describe("leaving with unacknowledged keys", () => {
+  async function typeAndLeave({ terminal, deactivate }) {
+    terminal.input.sendKey({ text: "a" });
+    deactivate();
+    await jest.advanceTimersByTimeAsync(INPUT_WARNING_DELAY_MS);
+  }
+
+  test("warns if the connection had silently died", async () => {
+    const fixture = await openTerminal();
+    fixture.network.isSilent = true;
+
+    await typeAndLeave(fixture);
+
+    expect(fixture.toasts.message$.peek()).toContain("keys may not have arrived");
+  });
+
+  test("does not warn if they are acknowledged afterwards", async () => {
+    const fixture = await openTerminal();
+
+    await typeAndLeave(fixture);
+
+    expect(fixture.toasts.message$.peek()).toBeUndefined();
   });
 });
 

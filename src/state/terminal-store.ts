@@ -11,6 +11,8 @@ import { createValue, type ReadonlyValue } from "./value";
 
 /** The keyboard changes the layout on every frame of its animation. The server gets the last one. */
 export const RESIZE_DELAY_MS = 150;
+/** How long input that is in flight when the screen is left has to be acknowledged. */
+export const INPUT_WARNING_DELAY_MS = 4000;
 
 /** One open terminal screen. */
 export interface TerminalStore {
@@ -62,6 +64,15 @@ export function createTerminalStore(
     }
   }
 
+  /** A dead connection can still look live, so the screen cannot always ask before it is left. */
+  function scheduleInputWarning(): void {
+    if (!link.hasPendingInput()) return;
+    setTimeout(() => {
+      if (isActive || !link.hasPendingInput()) return;
+      toasts.showToast("Your last keys may not have arrived. Check the terminal.");
+    }, INPUT_WARNING_DELAY_MS);
+  }
+
   return {
     id,
     linkStatus$,
@@ -82,6 +93,7 @@ export function createTerminalStore(
         unsubscribe();
         isActive = false;
         updateAttachment();
+        scheduleInputWarning();
       };
     },
     discardQueuedInput() {

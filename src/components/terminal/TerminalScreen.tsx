@@ -83,6 +83,7 @@ function SessionTerminal({ sessionId, terminal }: SessionTerminalProps): ReactNo
       <LeaveGuard
         detail={`${formatCount(queuedKeyCount, "key")} you typed will be discarded.`}
         isEnabled={queuedKeyCount > 0}
+        onDiscard={terminal.discardQueuedInput}
         title="Leave without sending?"
       />
     </Screen>

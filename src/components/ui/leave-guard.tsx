@@ -8,10 +8,12 @@ interface LeaveGuardProps {
   isEnabled: boolean;
   title: string;
   detail: string;
+  /** Called when the user confirms, before the screen is left. */
+  onDiscard?: () => void;
 }
 
 /** Asks before the screen is left by any means: a button, a swipe or Android's back action. */
-export function LeaveGuard({ isEnabled, title, detail }: LeaveGuardProps): ReactNode {
+export function LeaveGuard({ isEnabled, title, detail, onDiscard }: LeaveGuardProps): ReactNode {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
   usePreventRemove(isEnabled, ({ data }) => setPendingAction(data.action));
@@ -22,7 +24,10 @@ export function LeaveGuard({ isEnabled, title, detail }: LeaveGuardProps): React
       confirmLabel="Discard"
       detail={detail}
       onCancel={() => setPendingAction(undefined)}
-      onConfirm={() => navigation.dispatch(pendingAction)}
+      onConfirm={() => {
+        onDiscard?.();
+        navigation.dispatch(pendingAction);
+      }}
       title={title}
     />
   );

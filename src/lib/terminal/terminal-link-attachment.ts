@@ -109,7 +109,8 @@ export function startLinkAttachment(options: LinkAttachmentOptions): LinkAttachm
     if (!attachment) return;
     for (const input of queue.takeUnsentInputs()) {
       watchRequest(attachment.sendInput(input), input.data.length <= MAX_TIMED_INPUT_LENGTH).then(
-        () => isActive && queue.acknowledge(input.sequence),
+        // Also after `stop`: input that was in flight at a detach is acknowledged after it.
+        () => queue.acknowledge(input.sequence),
         (error: unknown) => isActive && handleInputError(input, error),
       );
     }

@@ -44,6 +44,8 @@ export interface TerminalLink {
   detach(): void;
   resize(size: TerminalSize): void;
   sendInput(kind: TerminalInput["kind"], data: string): InputResult;
+  /** True while any accepted input is unacknowledged, in any state. */
+  hasPendingInput(): boolean;
   discardQueuedInput(): void;
   /** Makes the next frame a snapshot. Call it, in any state, when the local buffer is lost. */
   requestSnapshot(): void;
@@ -178,6 +180,7 @@ export function createTerminalLink(options: TerminalLinkOptions): TerminalLink {
       updateStatus();
       return "accepted";
     },
+    hasPendingInput: () => queue.getByteCount() > 0,
     discardQueuedInput() {
       queue.clear();
       updateStatus();
