@@ -14,6 +14,7 @@ import { PreviewTerminalWebView } from "./preview-terminal-web-view";
 const previewNetwork: NetworkMonitor = {
   subscribe(listener) {
     const controller = new AbortController();
+    listener(navigator.onLine);
     addEventListener("online", () => listener(true), { signal: controller.signal });
     addEventListener("offline", () => listener(false), { signal: controller.signal });
     return () => controller.abort();

@@ -16,6 +16,6 @@ export interface Links {
 }
 
 export interface NetworkMonitor {
-  /** Reports every change of network, including a switch from one available network to another. */
+  /** Reports the current state, then every change, including a switch between two networks. */
   subscribe(listener: (isAvailable: boolean) => void): Unsubscribe;
 }

@@ -10,7 +10,7 @@ import { createTerminalPageStore, type TerminalPageStore } from "./terminal-page
 import { createValue, type ReadonlyValue } from "./value";
 
 /** The keyboard changes the layout on every frame of its animation. The server gets the last one. */
-export const RESIZE_DELAY_MS = 150;
+const RESIZE_DELAY_MS = 150;
 /** How long input that is in flight when the screen is left has to be acknowledged. */
 export const INPUT_WARNING_DELAY_MS = 4000;
 

@@ -279,6 +279,20 @@ test("draws the saved screen, dimmed, when a session is reopened offline", async
   expect(screen.getByTestId("terminal-dimmer")).toBeOnTheScreen();
 });
 
+test.each([
+  ["loading", "Loading earlier lines…"],
+  ["failed", "Couldn't load earlier lines. Swipe to try again."],
+])("says when history is %s", async (historyStatus, message) => {
+  await renderTerminalWithOutput("ready");
+
+  fireOnWebView(
+    "message",
+    JSON.stringify({ type: "viewChanged", view: { isScrolled: true, historyStatus } }),
+  );
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
 test("opens a tapped link only after Open", async () => {
   const { phone } = await renderTerminal();
   fireOnWebView("message", JSON.stringify({ type: "linkTapped", url: "https://example.com/a" }));
