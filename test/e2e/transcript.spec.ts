@@ -19,6 +19,13 @@ const LARGE_ENTRY = {
   text: LARGE_OUTPUT,
   tool: { name: "run", summary: "npm run build" },
 };
+const TOOL_BETWEEN_MESSAGES = {
+  entryCount: 10,
+  entries: [
+    LARGE_ENTRY,
+    ...createMessageTexts(10, 15).map((text) => ({ role: "agent" as const, text })),
+  ],
+};
 
 /** Turns the wheel until the message is in view, and waits for the scrolling to end. */
 async function scrollBackTo(page: Page, index: number) {
@@ -121,13 +128,28 @@ test("keeps a tool row in view when it expands above the last screenful", async 
   page,
   openTranscript,
 }) => {
-  const laterEntries = createMessageTexts(10, 15).map((text) => ({ role: "agent" as const, text }));
-  await openTranscript({ entryCount: 10, entries: [LARGE_ENTRY, ...laterEntries] });
+  await openTranscript(TOOL_BETWEEN_MESSAGES);
 
   await getButton(page, "Ran npm run build").tap();
 
   await getButton(page, "Copy output").click({ trial: true });
   await expect(getButton(page, "Ran npm run build")).toBeInViewport({ ratio: 0.9 });
+});
+
+test("follows live entries again after a tool row is collapsed", async ({
+  page,
+  server,
+  openTranscript,
+}) => {
+  await openTranscript(TOOL_BETWEEN_MESSAGES);
+  await getButton(page, "Ran npm run build").tap();
+  await getButton(page, "Copy output").click({ trial: true });
+  await getButton(page, "Ran npm run build").tap();
+  await expect(getMessage(page, 14)).toBeInViewport({ ratio: 1 });
+
+  appendMessages(server, createMessageTexts(15, 20));
+
+  await expect(getMessage(page, 19)).toBeInViewport({ ratio: 1 });
 });
 
 test("colours the added and removed lines of a diff", async ({ page, openTranscript }) => {

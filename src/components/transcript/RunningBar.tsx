@@ -1,5 +1,5 @@
 import Square from "lucide-react-native/icons/square";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -15,12 +15,20 @@ import { formatElapsedTime } from "@/lib/format";
 import type { Session } from "@/lib/protocol/records";
 
 import { PulsingDots } from "./PulsingDots";
+import { ARMING_DELAY_MS } from "./use-is-request-armed";
 
 /** Stop is not in the reply box, where the second tap of a double tap on Send would press it. */
 export function RunningBar({ session }: { session: Session }): ReactNode {
   const { request, toasts } = useServer();
+  const [isArmed, setIsArmed] = useState(false);
   const [isStopping, setIsStopping] = useState(false);
   const elapsedTime = formatElapsedTime(session.statusChangedAt, useNow());
+
+  // Stop appears where a request's options were, so a double tap on an option must not reach it.
+  useEffect(() => {
+    const timer = setTimeout(() => setIsArmed(true), ARMING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function handleStop(): void {
     playSelectionHaptic();
@@ -39,7 +47,7 @@ export function RunningBar({ session }: { session: Session }): ReactNode {
       <Touchable
         aria-busy={isStopping}
         aria-label="Stop agent"
-        disabled={isStopping}
+        disabled={!isArmed || isStopping}
         onPress={handleStop}
         style={styles.target}
       >
