@@ -1,4 +1,4 @@
-import { type AxiosResponse, create, isAxiosError } from "axios";
+import { type AxiosResponse, create } from "axios";
 
 import { ApiError, HTTP_STATUS_BY_ERROR_CODE } from "@/lib/protocol/api-error";
 
@@ -47,23 +47,31 @@ export function createHttpClient({ baseUrl, readToken, fetch }: HttpClientOption
 
   return async ({ method, path, query, body, timeoutMs = REQUEST_TIMEOUT_MS }) => {
     const token = await readToken();
-    const response = await instance
+    const controller = new AbortController();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    // axios's own timeout only aborts. On Android, expo/fetch never settles the read of a body
+    // that is aborted or cut off, so the request would stay pending for ever.
+    const timeout = new Promise<never>((_resolve, reject) => {
+      timer = setTimeout(() => {
+        reject(createTimeoutError(`${method} ${path}`, timeoutMs));
+        controller.abort();
+      }, timeoutMs);
+    });
+    const exchange = instance
       .request({
         method,
         url: path,
         params: query,
         data: body,
-        timeout: timeoutMs,
+        signal: controller.signal,
         headers: { Authorization: `Bearer ${token}` },
       })
       .catch((error: unknown) => {
-        if (isAxiosError(error) && error.code === "ETIMEDOUT") {
-          throw createTimeoutError(`${method} ${path}`, timeoutMs);
-        }
         const reason = redactToken(getInnermostMessage(error), token);
         const isMulticastName = new URL(baseUrl).hostname.endsWith(".local");
         throw createNetworkError(reason, isMulticastName ? MULTICAST_NAME_ADVICE : undefined);
       });
+    const response = await Promise.race([exchange, timeout]).finally(() => clearTimeout(timer));
     if (response.status < 200 || response.status >= 300) throw createStatusError(response, token);
     return response.data;
   };

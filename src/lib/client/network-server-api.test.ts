@@ -80,6 +80,16 @@ describe("requests", () => {
     expect((await rejection).code).toBe("timeout");
   });
 
+  test("time out when the body never ends and fetch ignores the abort", async () => {
+    jest.useFakeTimers();
+    const fetch = async () => new Response(new ReadableStream());
+
+    const rejection = getRejection(createApi("http://127.0.0.1", { fetch }).getHealth());
+    await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+    expect((await rejection).code).toBe("timeout");
+  });
+
   test("suggest an IP address when a .local name fails", async () => {
     const fetch = () => Promise.reject(new Error("Unable to resolve host"));
 
