@@ -97,7 +97,11 @@ function createStatusError({ status, headers, data }: AxiosResponse, token: stri
   if (code === "unauthorized") return new ApiError(code, "HTTP status 401");
   if (code === "tooLarge") return new ApiError(code, "The server or its proxy refused the size.");
   if (status >= 500) {
-    return new ApiError("serverError", `It answered HTTP ${status}. Check that it's running.`);
+    const advice =
+      status === 500
+        ? "Try again, or check its logs."
+        : "Check that it's running behind your proxy.";
+    return new ApiError("serverError", `It answered HTTP ${status}. ${advice}`);
   }
   return new ApiError(
     "invalidResponse",
