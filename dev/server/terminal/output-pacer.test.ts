@@ -90,8 +90,8 @@ describe("coalescing", () => {
 describe("flow control", () => {
   const CHUNK = "x".repeat(4096);
 
-  test("delivers every byte of a 2 MB burst on a fast link", () => {
-    const { writeRepeatedly, getText } = createStartedFixture({ roundTripMs: 5 });
+  test.each([5, 80])("delivers every byte of a 2 MB burst at %i ms", (roundTripMs) => {
+    const { writeRepeatedly, getText } = createStartedFixture({ roundTripMs });
 
     writeRepeatedly(CHUNK, 500, 0);
     jest.runAllTimers();

@@ -73,9 +73,8 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
   }
 
   function skipBacklogOver(durationMs: number): void {
-    const bytesPerMs =
-      (window.getSizeBytes() * TYPICAL_COMPRESSION_RATIO) / window.getRoundTripMs();
-    if (backlogByteCount <= Math.min(bytesPerMs * durationMs, MAX_BACKLOG_BYTES)) return;
+    const capacityBytes = window.estimateCapacityBytes(durationMs) * TYPICAL_COMPRESSION_RATIO;
+    if (backlogByteCount <= Math.min(capacityBytes, MAX_BACKLOG_BYTES)) return;
     clearBacklog();
     mode = "skipping";
   }

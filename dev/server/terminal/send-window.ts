@@ -20,6 +20,8 @@ export interface SendWindow {
   getSizeBytes(): number;
   /** The lowest round-trip time measured, which is the one without queueing. */
   getRoundTripMs(): number;
+  /** The encoded bytes that the link can probably deliver in `durationMs`. */
+  estimateCapacityBytes(durationMs: number): number;
   isOpen(): boolean;
   /** If the frame needs an acknowledgement, returns the function to call when that arrives. */
   recordFrame(frame: ByteCounts, isAcknowledgementRequired: boolean): (() => void) | undefined;
@@ -32,6 +34,11 @@ export function createSendWindow(initialRoundTripMs = DEFAULT_ROUND_TRIP_MS): Se
   let sizeBytes = MIN_WINDOW_BYTES;
   let minRoundTripMs: number | undefined;
   let frameCount = 0;
+  let hasSeenQueueing = false;
+
+  function getRoundTripMs(): number {
+    return minRoundTripMs ?? initialRoundTripMs;
+  }
 
   function getUsedFraction({ encoded, decoded }: ByteCounts): number {
     return Math.max(encoded / sizeBytes, decoded / MAX_UNRENDERED_BYTES);
@@ -40,6 +47,7 @@ export function createSendWindow(initialRoundTripMs = DEFAULT_ROUND_TRIP_MS): Se
   function handleAcknowledgement(covered: ByteCounts, sampleMs: number): void {
     minRoundTripMs = Math.min(minRoundTripMs ?? sampleMs, sampleMs);
     if (sampleMs - minRoundTripMs > MAX_QUEUEING_DELAY_MS) {
+      hasSeenQueueing = true;
       sizeBytes = Math.max(MIN_WINDOW_BYTES, sizeBytes - Math.ceil(covered.encoded / 2));
     } else if (inFlight.encoded >= sizeBytes / 2) {
       // A window that is mostly unused has not been tested, so it does not grow.
@@ -51,7 +59,13 @@ export function createSendWindow(initialRoundTripMs = DEFAULT_ROUND_TRIP_MS): Se
 
   return {
     getSizeBytes: () => sizeBytes,
-    getRoundTripMs: () => minRoundTripMs ?? initialRoundTripMs,
+    getRoundTripMs,
+    estimateCapacityBytes(durationMs) {
+      const roundTripCount = durationMs / getRoundTripMs();
+      // Until the window finds the link's limit, it doubles with every round trip.
+      const growingWindowCount = hasSeenQueueing ? 0 : 2 ** roundTripCount - 1;
+      return sizeBytes * Math.max(roundTripCount, growingWindowCount);
+    },
     // A window that shrank may be full of uncovered bytes, which no acknowledgement would release.
     isOpen: () => getUsedFraction(inFlight) < 1 || inFlight.encoded === uncovered.encoded,
     recordFrame(frame, isAcknowledgementRequired) {
