@@ -16,6 +16,8 @@ export interface ProjectIndex {
   sessions: ReadonlyMap<string, Session>;
   /** Keeps its identity when only a status or a count changes, so that the list does not re-render. */
   groups: ProjectGroup[];
+  /** True if the list counted more sessions than it held, as when an invalid record was skipped. */
+  hasSkippedSessions: boolean;
 }
 
 const BADGE_STATUSES_BY_PRIORITY: SessionStatus[] = ["needsInput", "running"];
@@ -24,10 +26,11 @@ export function createProjectIndex(
   projects: Iterable<Project>,
   sessions: Iterable<Session>,
 ): ProjectIndex {
-  return groupSessions({
-    projects: new Map(Array.from(projects, (project) => [project.id, project])),
-    sessions: new Map(Array.from(sessions, (session) => [session.id, session])),
-  });
+  const projectsById = new Map(Array.from(projects, (project) => [project.id, project]));
+  const sessionsById = new Map(Array.from(sessions, (session) => [session.id, session]));
+  const counts = Array.from(projectsById.values(), ({ sessionCount }) => sessionCount);
+  const hasSkippedSessions = counts.reduce((sum, count) => sum + count, 0) > sessionsById.size;
+  return groupSessions({ projects: projectsById, sessions: sessionsById, hasSkippedSessions });
 }
 
 export function applyProjectEvent(index: ProjectIndex, event: ProjectEvent): ProjectIndex {
@@ -85,13 +88,14 @@ function setProject(index: ProjectIndex, project: Project): ProjectIndex {
   return index.projects.get(project.id)?.name === project.name ? next : groupSessions(next);
 }
 
-function groupSessions({ projects, sessions }: Omit<ProjectIndex, "groups">): ProjectIndex {
+function groupSessions(index: Omit<ProjectIndex, "groups">): ProjectIndex {
+  const { projects, sessions } = index;
   const groups = new Map<string, ProjectGroup>();
   for (const { id, name } of projects.values()) groups.set(id, { id, name, sessions: [] });
   for (const { id, title, projectId } of sessions.values()) {
     groups.get(projectId)?.sessions.push({ id, title });
   }
-  return { projects, sessions, groups: Array.from(groups.values()) };
+  return { ...index, groups: Array.from(groups.values()) };
 }
 
 function omitKey<Value>(map: ReadonlyMap<string, Value>, key: string): Map<string, Value> {

@@ -2,7 +2,13 @@ import { when } from "@legendapp/state";
 
 import { ApiError } from "@/lib/protocol/api-error";
 
-import { AGENT_ID, getDeliveredReplies, requestApproval } from "../../test/support/agent-session";
+import {
+  AGENT_ID,
+  appendMessages,
+  createMessageTexts,
+  getDeliveredReplies,
+  requestApproval,
+} from "../../test/support/agent-session";
 import { createTranscriptFixture } from "../../test/support/transcript-fixture";
 import type { RepliesStore } from "./replies-store";
 
@@ -36,6 +42,16 @@ describe("drafts", () => {
 
     expect(drafts.getDraft(AGENT_ID)).toBe("First line\nSecond line");
     expect(drafts.getDraft("other")).toBe("");
+  });
+
+  test("survive a list from which their session's record was skipped", async () => {
+    const { api, backend, drafts, server } = await createTranscriptFixture();
+    drafts.setDraft(AGENT_ID, "Run the tests");
+    api.getProjects = async () => ({ ...(await backend.api.getProjects()), sessions: [] });
+
+    await server.projects.refresh();
+
+    expect(drafts.getDraft(AGENT_ID)).toBe("Run the tests");
   });
 
   test("leave storage as soon as they are sent", async () => {
@@ -126,6 +142,42 @@ describe("a lost response", () => {
     await waitForState(replies, "sent");
 
     expect(await getDeliveredReplies(backend)).toEqual(["Run the tests"]);
+  });
+});
+
+describe("a retry on a server that has forgotten the requestId", () => {
+  /** Leaves one failed reply, "yes", in a transcript that already has an earlier "yes". */
+  async function createFailedReply() {
+    const fixture = await createTranscriptFixture();
+    const { api, backend, open, replies } = fixture;
+    backend.appendEntry(AGENT_ID, { role: "user", text: "yes" });
+    await open().waitForText("yes");
+    api.sendReply = () => Promise.reject(NETWORK_ERROR);
+    replies.sendReply(AGENT_ID, "yes");
+    await waitForState(replies, "failed");
+    api.sendReply = jest.fn(backend.api.sendReply);
+    return fixture;
+  }
+
+  test("is not sent if the transcript has its text, even pages before the end", async () => {
+    const { api, backend, replies, toasts } = await createFailedReply();
+    backend.appendEntry(AGENT_ID, { role: "user", text: "yes" });
+    appendMessages(backend, createMessageTexts(0, 120));
+
+    replies.retryReply(replies.pending$.get()[0].requestId);
+    await waitForState(replies, "sent");
+
+    expect(api.sendReply).not.toHaveBeenCalled();
+    expect(toasts.message$.get()).toContain("already arrived");
+  });
+
+  test("is sent if only an earlier entry has its text", async () => {
+    const { api, replies } = await createFailedReply();
+
+    replies.retryReply(replies.pending$.get()[0].requestId);
+    await waitForState(replies, "sent");
+
+    expect(api.sendReply).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -6,6 +6,7 @@ import { hasErrorCode } from "@/lib/protocol/api-error";
 import { getByteLength, MAX_TEXT_BYTES } from "@/lib/protocol/limits";
 import type { TranscriptEntry } from "@/lib/protocol/records";
 import { pendingReplySchema, type PendingReply } from "@/lib/transcript/pending-reply";
+import { hasReplyArrived } from "@/lib/transcript/reply-lookup";
 
 import type { DraftsStore } from "./drafts-store";
 import type { ProjectsStore } from "./projects-store";
@@ -13,6 +14,7 @@ import type { ServerContext } from "./server-context";
 import type { ReadonlyValue } from "./value";
 
 const QUESTION_PENDING_MESSAGE = "Answer the agent's question first.";
+const ALREADY_ARRIVED_MESSAGE = "That reply had already arrived, so it wasn't sent again.";
 const TOO_LARGE_MESSAGE = "A reply can be up to 1 MB.";
 
 /** Delivers replies once and in order. A reply's text is always in a draft or in `pending$`. */
@@ -21,7 +23,7 @@ export interface RepliesStore {
   sendDraft: (sessionId: string) => void;
   /** Sends text that is not the draft. If it is refused, it is added to the draft. */
   sendReply: (sessionId: string, text: string) => void;
-  /** Repeats the reply's `requestId`, so a reply that did arrive is not delivered again. */
+  /** A reply that did arrive is not delivered again. */
   retryReply: (requestId: string) => void;
   moveToDraft: (requestId: string) => void;
   /** Removes the pending replies that these entries replace. */
@@ -33,6 +35,7 @@ export function createRepliesStore(
   { adapters, persistence, request, toasts }: ServerContext,
   projects: ProjectsStore,
   drafts: DraftsStore,
+  getLastEntryId: (sessionId: string) => string | undefined,
 ): RepliesStore {
   const pending$ = persistence.createStoredValue("replies", z.array(pendingReplySchema), []);
   const enqueue = createTaskQueue();
@@ -72,10 +75,21 @@ export function createRepliesStore(
     toasts.showToast(`${reason} Your draft is kept.`);
   }
 
-  async function deliverReply({ sessionId, requestId, text }: PendingReply): Promise<void> {
+  async function postReply({ sessionId, requestId, text }: PendingReply): Promise<void> {
+    await request((api) => api.sendReply(sessionId, { requestId, text }));
+    setState(requestId, "sent");
+  }
+
+  /** Repeating the `requestId` is not enough, because a restarted server has forgotten it. */
+  async function repostReply(reply: PendingReply): Promise<void> {
+    if (!(await request((api) => hasReplyArrived(api, reply)))) return postReply(reply);
+    retainReplies(({ requestId }) => requestId !== reply.requestId);
+    toasts.showToast(ALREADY_ARRIVED_MESSAGE);
+  }
+
+  async function deliverReply(requestId: string, post: () => Promise<void>): Promise<void> {
     try {
-      await enqueue(() => request((api) => api.sendReply(sessionId, { requestId, text })));
-      setState(requestId, "sent");
+      await enqueue(post);
     } catch (error) {
       if (!hasErrorCode(error, "conflict")) {
         return setState(requestId, "failed", describeError(error).title);
@@ -93,9 +107,10 @@ export function createRepliesStore(
     if (getByteLength(text) > MAX_TEXT_BYTES) return TOO_LARGE_MESSAGE;
     if (isApprovalPending(sessionId)) return QUESTION_PENDING_MESSAGE;
     const requestId = adapters.createUuid();
-    const reply: PendingReply = { sessionId, requestId, text, state: "sending" };
+    const previousEntryId = getLastEntryId(sessionId);
+    const reply: PendingReply = { sessionId, requestId, text, previousEntryId, state: "sending" };
     pending$.set([...pending$.peek(), reply]);
-    void deliverReply(reply);
+    void deliverReply(requestId, () => postReply(reply));
     return undefined;
   }
 
@@ -121,7 +136,7 @@ export function createRepliesStore(
       const reply = findReply(requestId);
       if (reply?.state !== "failed") return;
       setState(requestId, "sending");
-      void deliverReply(reply);
+      void deliverReply(requestId, () => repostReply(reply));
     },
     moveToDraft,
     confirmReplies(entries) {

@@ -29,13 +29,18 @@ export function createTranscriptsStore(
 ): TranscriptsStore {
   const cache = createTranscriptCache(context.persistence);
   const drafts = createDraftsStore(context.persistence);
-  const replies = createRepliesStore(context, projects, drafts);
+  const replies = createRepliesStore(context, projects, drafts, getLastEntryId);
   const openTranscripts$ = createValue(new Map<string, OpenTranscript>());
+
+  function getLastEntryId(sessionId: string): string | undefined {
+    return openTranscripts$.peek().get(sessionId)?.store.window$.peek()?.entries.at(-1)?.id;
+  }
 
   /** An open session keeps its data, so that the user can still copy it after the session ends. */
   function deleteRemovedSessions(): void {
-    const sessions = projects.index$.peek()?.sessions;
-    if (!sessions) return;
+    const index = projects.index$.peek();
+    if (!index || index.hasSkippedSessions) return;
+    const { sessions } = index;
     const isRetained = (id: string): boolean => sessions.has(id) || openTranscripts$.peek().has(id);
     cache.retainSessions(isRetained);
     drafts.retainSessions(isRetained);

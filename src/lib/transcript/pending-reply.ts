@@ -5,6 +5,8 @@ export const pendingReplySchema = z.object({
   sessionId: z.string(),
   requestId: z.string(),
   text: z.string(),
+  /** The newest entry that the app had when the reply was written. */
+  previousEntryId: z.string().optional(),
   state: z.enum(["sending", "sent", "failed"]),
   /** Why the last attempt failed, in words for the user. */
   failure: z.string().optional(),
