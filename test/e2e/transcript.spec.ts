@@ -37,6 +37,14 @@ async function scrollBackTo(page: Page, index: number) {
   await getMessage(page, index).click({ trial: true });
 }
 
+/** Delays the matching requests until the returned function is called. */
+async function holdRequests(page: Page, urlPattern: RegExp) {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(urlPattern, (route) => released.then(() => route.continue()));
+  return release;
+}
+
 async function getTop(page: Page, index: number) {
   return (await getMessage(page, index).boundingBox())!.y;
 }
@@ -165,9 +173,7 @@ test("colours the added and removed lines of a diff", async ({ page, openTranscr
 });
 
 test("loads an older page without moving the visible rows", async ({ page, openTranscript }) => {
-  let releasePage = () => {};
-  const pageReleased = new Promise<void>((resolve) => (releasePage = resolve));
-  await page.route(/before=/, (route) => pageReleased.then(() => route.continue()));
+  const releasePage = await holdRequests(page, /before=/);
   await openTranscript({ entryCount: 100 });
   await expect(getMessage(page, 99)).toBeInViewport();
   await scrollBackTo(page, 50);
@@ -177,6 +183,23 @@ test("loads an older page without moving the visible rows", async ({ page, openT
 
   await expect.poll(() => getScrollHeight(page)).toBeGreaterThan(scrollHeight * 1.5);
   await expect.poll(async () => Math.abs((await getTop(page, 51)) - top)).toBeLessThan(2);
+});
+
+test("keeps a request in view when the entries arrive after it", async ({
+  page,
+  server,
+  openTranscript,
+}) => {
+  const releasePage = await holdRequests(page, /\/transcript\?limit/);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openTranscript({ entryCount: 8 });
+  requestApproval(server, "npm test");
+  await expect(getButton(page, "Allow")).toBeVisible();
+
+  releasePage();
+
+  await getMessage(page, 7).click({ trial: true });
+  await expect(getButton(page, "Allow")).toBeInViewport({ ratio: 1 });
 });
 
 test("follows live entries while at the end", async ({ page, server, openTranscript }) => {

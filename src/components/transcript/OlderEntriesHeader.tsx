@@ -16,7 +16,8 @@ export function OlderEntriesHeader({ transcript }: { transcript: TranscriptStore
   const state = useSelector(transcript.olderPageState$.get);
   const hasSyncError = useSelector(() => transcript.error$.get() !== undefined);
 
-  if (window ? !window.hasOlder : hasSyncError) return null;
+  // The header keeps its height, because removing it would shift the list away from its end.
+  if (window ? !window.hasOlder : hasSyncError) return <View style={styles.header} />;
   return (
     <View style={styles.header}>
       {isConnected ? (
