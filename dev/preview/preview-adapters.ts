@@ -5,7 +5,7 @@ import { phoneClipboard, phoneLinks } from "@/adapters/phone/phone-system";
 import type { NetworkMonitor } from "@/adapters/system";
 
 import { createFakeBackgroundRunner } from "../../test/fakes/fake-background-runner";
-import { createFakeDictation } from "../../test/fakes/fake-dictation";
+import { createPreviewDictation } from "./preview-dictation";
 import { previewLifecycle } from "./preview-lifecycle";
 import { previewNotifier } from "./preview-notifier";
 import { previewKeychain, previewStorage } from "./preview-storage";
@@ -27,7 +27,7 @@ export function createPreviewAdapters(): Adapters {
     backgroundRunner: createFakeBackgroundRunner(),
     clipboard: phoneClipboard,
     createUuid: () => crypto.randomUUID(),
-    dictation: { device: createFakeDictation(), server: createFakeDictation() },
+    dictation: { device: createPreviewDictation(), server: createPreviewDictation() },
     fetch: (input, init) => fetch(input, init),
     keychain: previewKeychain,
     lifecycle: previewLifecycle,

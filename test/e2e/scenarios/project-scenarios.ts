@@ -1,0 +1,111 @@
+import { expect, getButton, getSessionRow, getTab, launchWithServer } from "../fixtures";
+import { getLoadingIndicator, holdRequests, type Scenario } from "./scenario";
+
+export const PROJECT_SCENARIOS: Scenario[] = [
+  {
+    title: "tabs",
+    isMain: true,
+    async run({ page, server, captureScene }) {
+      server.updateSession("router-upgrade", {
+        status: "needsInput",
+        statusChangedAt: new Date(Date.now() - 60_000).toISOString(),
+        inputRequest: { id: "layout", question: "Which layout should stay?", options: [] },
+      });
+      await launchWithServer(page, server);
+      await captureScene("projects", getSessionRow(page, "Webhook retries"));
+      await getButton(page, "New session in payments-api").click();
+      await page.getByRole("radio", { name: "Claude Code" }).click();
+      await page.getByRole("radio", { name: /^Personal/ }).click();
+      await captureScene("new-session", "First prompt (optional)");
+      await getButton(page, "Close").click();
+      await getTab(page, "Usage").click();
+      await captureScene("usage", /^Resets/);
+      await getTab(page, "Servers").click();
+      await getButton(page, "Settings").click();
+      await captureScene("settings", "Font size");
+    },
+  },
+  {
+    title: "search and the session menu",
+    async run({ page, server, captureScene }) {
+      server.updateSession("postgres-17", { status: "finished" });
+      server.updateSession("router-upgrade", { status: "error" });
+      await launchWithServer(page, server);
+      await getButton(page, /^dotfiles,/).click();
+      await captureScene("projects-statuses", "Finished");
+      await getButton(page, "Search").click();
+      await page.getByRole("textbox").fill("router");
+      await captureScene("projects-search", "Upgrade the router");
+      await page.getByRole("textbox").fill("kubernetes");
+      await captureScene("projects-search-empty", "No matches");
+      await getButton(page, "Close search").click();
+      await getSessionRow(page, "Migrate to Postgres 17").click();
+      await getButton(page, "Session menu").click();
+      await captureScene("session-menu", "Mute alerts");
+      await getButton(page, "Rename").click();
+      await captureScene("session-rename-sheet", "Rename session");
+      await getButton(page, "Cancel").click();
+      await getButton(page, "Session menu").click();
+      await getButton(page, "End session").click();
+      await captureScene("session-end-sheet", /^End “/);
+    },
+  },
+  {
+    title: "empty server",
+    serverOptions: { hasSampleData: false },
+    async run({ page, server, captureScene }) {
+      await launchWithServer(page, server);
+      await captureScene("projects-empty", "No projects on this server yet.");
+      await getTab(page, "Usage").click();
+      await captureScene("usage-empty", "No managed accounts.");
+      server.addProject({ id: "blog", name: "blog" });
+      await getTab(page, "Projects").click();
+      await getButton(page, "New session in blog").click();
+      await page.getByRole("radio", { name: "Codex" }).click();
+      await captureScene("new-session-no-account", /has no account on this server/);
+    },
+  },
+  {
+    title: "first load of the projects",
+    async run({ page, server, captureScene }) {
+      const failRequests = await holdRequests(page, `${server.url}/projects`);
+      await launchWithServer(page, server);
+      await captureScene("projects-loading", getLoadingIndicator(page));
+      failRequests();
+      await captureScene("projects-error", "The server had a problem");
+      await page.context().setOffline(true);
+      await captureScene("projects-offline-uncached", "Offline");
+    },
+  },
+  {
+    title: "first load of the accounts",
+    async run({ page, server, captureScene }) {
+      const failRequests = await holdRequests(page, `${server.url}/accounts`);
+      await launchWithServer(page, server);
+      await getTab(page, "Usage").click();
+      await captureScene("usage-loading", getLoadingIndicator(page));
+      await getTab(page, "Projects").click();
+      await getButton(page, "New session in payments-api").click();
+      await captureScene("new-session-loading", "New session");
+      failRequests();
+      await captureScene("new-session-error", "The agents couldn't be loaded.");
+      await getButton(page, "Close").click();
+      await getTab(page, "Usage").click();
+      await captureScene("usage-error", "The server had a problem");
+    },
+  },
+  {
+    title: "cached data without a network",
+    async run({ page, server, captureScene }) {
+      await launchWithServer(page, server);
+      await getButton(page, "New session in payments-api").click();
+      await expect(page.getByRole("radio", { name: "Codex" })).toBeVisible();
+      await page.context().setOffline(true);
+      await captureScene("new-session-offline", "Offline");
+      await getButton(page, "Close").click();
+      await captureScene("projects-offline", "Offline");
+      await getTab(page, "Usage").click();
+      await captureScene("usage-offline", /^Resets/);
+    },
+  },
+];

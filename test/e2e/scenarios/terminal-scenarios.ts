@@ -1,0 +1,59 @@
+import { getButton, getTerminalRows, launchWithServer, openSession } from "../fixtures";
+import {
+  createTouchscreen,
+  getCellPoint,
+  getTerminalFrame,
+  openTerminal,
+  typeText,
+} from "../terminal-fixtures";
+import type { Scenario } from "./scenario";
+
+export const TERMINAL_SCENARIOS: Scenario[] = [
+  {
+    title: "terminal that loses its server",
+    isMain: true,
+    async run({ page, server, captureScene }) {
+      await launchWithServer(page, server);
+      await openTerminal(page, "dev server");
+      await typeText(page, "git push");
+      await captureScene("terminal", getTerminalRows(page).filter({ hasText: /push/ }));
+      await server.close();
+      await page.getByText("Reconnecting…").waitFor();
+      await typeText(page, " origin");
+      await captureScene("terminal-reconnecting", "7 keys waiting");
+    },
+  },
+  {
+    title: "selection and queued keys",
+    async run({ page, server, captureScene }) {
+      await launchWithServer(page, server);
+      await openTerminal(page, "dev server");
+      const touchscreen = await createTouchscreen(page);
+      await touchscreen.press(await getCellPoint(page, "deliver.test.ts", 8));
+      const copyButton = getTerminalFrame(page).getByRole("button", { name: "Copy" });
+      await copyButton.waitFor();
+      await touchscreen.release();
+      await captureScene("terminal-selection", copyButton);
+      await page.context().setOffline(true);
+      await page.getByText("Waiting for a network.").waitFor();
+      await typeText(page, "ls");
+      await captureScene("terminal-offline", "2 keys waiting");
+      await getButton(page, "Back").click();
+      await captureScene("terminal-leave-sheet", "Leave without sending?");
+    },
+  },
+  {
+    title: "agent's terminal",
+    async run({ page, server, captureScene }) {
+      await launchWithServer(page, server);
+      await openSession(page, "Webhook retries");
+      await captureScene("transcript-fallback-account", /Deliveries now retry/);
+      await getButton(page, "Open terminal").click();
+      await page.getByTestId("terminal-dimmer").waitFor({ state: "hidden" });
+      await getButton(page, "Ctrl").click();
+      await captureScene("terminal-fallback-account", getTerminalRows(page).getByText(/migrate/));
+      server.removeSession("webhook-retries");
+      await captureScene("terminal-ended", "You can still read and copy its screen.");
+    },
+  },
+];
