@@ -95,6 +95,8 @@ export const sizes = {
   roundButton: 40,
   touchTarget: 44,
   row: 56,
+  header: 64,
+  demoRibbon: 28,
   maxContentWidth: 800,
 } as const;
 

@@ -121,8 +121,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radius.md,
     borderWidth: 1,
-    borderStyle: "dashed",
-    borderColor: colors.selected,
+    borderColor: colors.divider,
+    backgroundColor: colors.surfaceLow,
   },
   placeholderText: { flex: 1 },
 });

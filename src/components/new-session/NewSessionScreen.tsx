@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { ConnectionBanner } from "@/components/servers/ConnectionBanner";
 import { Banner, ScreenBanner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
+import { ButtonStack } from "@/components/ui/button-stack";
 import { ConfirmationSheet } from "@/components/ui/confirmation-sheet";
 import { FormField } from "@/components/ui/form-field";
 import { FormLayout } from "@/components/ui/form-layout";
@@ -65,25 +66,25 @@ export function NewSessionScreen(): ReactNode {
       <FormLayout
         footer={
           <>
-            <Button
-              isDisabled={!(canCreate && form.hasAccount) && creatingKind !== "agent"}
-              isLoading={creatingKind === "agent"}
-              label="Create"
-              onPress={() => form.createSession("agent")}
-            />
-            <Button
-              isDisabled={!canCreate && creatingKind !== "terminal"}
-              isLoading={creatingKind === "terminal"}
-              label="Open a plain terminal instead"
-              onPress={hasPrompt ? () => setIsTerminalRequested(true) : createTerminal}
-              variant="plainMuted"
-            />
+            {state.type === "failed" && (
+              <Banner {...describeError(state.error)} icon={CircleX} tone="danger" />
+            )}
+            <ButtonStack>
+              <Button
+                isDisabled={!(canCreate && form.hasAccount) && creatingKind !== "agent"}
+                isLoading={creatingKind === "agent"}
+                label="Create"
+                onPress={() => form.createSession("agent")}
+              />
+              <Button
+                isDisabled={!canCreate && creatingKind !== "terminal"}
+                isLoading={creatingKind === "terminal"}
+                label="Open a plain terminal instead"
+                onPress={hasPrompt ? () => setIsTerminalRequested(true) : createTerminal}
+                variant="plainMuted"
+              />
+            </ButtonStack>
           </>
-        }
-        result={
-          state.type === "failed" && (
-            <Banner {...describeError(state.error)} icon={CircleX} tone="danger" />
-          )
         }
       >
         <AgentPicker

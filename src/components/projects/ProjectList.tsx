@@ -1,20 +1,22 @@
 import { useSelector } from "@legendapp/state/react";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { SessionMenu } from "@/components/session/SessionMenu";
 import { EmptyState } from "@/components/ui/empty-state";
+import { playSelectionHaptic } from "@/components/ui/haptics";
 import { List } from "@/components/ui/list";
 import { Section } from "@/components/ui/section";
-import { sizes, spacing } from "@/constants/theme";
+import { durations, sizes, spacing } from "@/constants/theme";
 import { useServer } from "@/hooks/use-server";
 import { filterGroups, type ProjectGroup } from "@/lib/project-index";
 
 import { CardSegment } from "./CardSegment";
 import { createProjectRows, type ProjectListRow } from "./project-rows";
 import { ProjectRow } from "./ProjectRow";
+import { Reveal } from "./Reveal";
 import { SessionRow } from "./SessionRow";
 import { WaitingSection } from "./WaitingSection";
 
@@ -35,6 +37,22 @@ export function ProjectList({
   const rows = isSearching
     ? createProjectRows(filterGroups(groups, query), [])
     : createProjectRows(groups, collapsedProjectIds);
+  const [toggledProjectId, setToggledProjectId] = useState<string>();
+
+  // Rows that scroll into view after the transition must not fade in.
+  useEffect(() => {
+    if (!toggledProjectId) return;
+    const timer = setTimeout(() => setToggledProjectId(undefined), 2 * durations.transitionMs);
+    return () => clearTimeout(timer);
+  }, [toggledProjectId]);
+
+  function toggleProject(projectId: string): void {
+    // Search results are always expanded, so a toggle would only take effect after the search.
+    if (isSearching) return;
+    playSelectionHaptic();
+    setToggledProjectId(projectId);
+    projects.toggleCollapsed(projectId);
+  }
 
   function refresh(): Promise<void> {
     connection.retryNow();
@@ -45,9 +63,15 @@ export function ProjectList({
     return (
       <CardSegment isFirst={item.type === "project"} isLast={item.isLast}>
         {item.type === "project" ? (
-          <ProjectRow isExpanded={item.isExpanded} projectId={item.projectId} />
+          <ProjectRow
+            isExpanded={item.isExpanded}
+            onToggle={toggleProject}
+            projectId={item.projectId}
+          />
         ) : (
-          <SessionRow onOpenMenu={setMenuSessionId} sessionId={item.sessionId} />
+          <Reveal isActive={item.projectId === toggledProjectId}>
+            <SessionRow onOpenMenu={setMenuSessionId} sessionId={item.sessionId} />
+          </Reveal>
         )}
       </CardSegment>
     );
@@ -67,6 +91,7 @@ export function ProjectList({
       <List
         data={rows}
         estimatedItemSize={sizes.row}
+        extraData={toggledProjectId}
         getItemType={(row) => row.type}
         keyExtractor={(row) => row.key}
         ListHeaderComponent={isSearching ? undefined : ListHeader}

@@ -1,15 +1,12 @@
 import { useSelector } from "@legendapp/state/react";
 import { router } from "expo-router";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { getStatusLabel } from "@/components/session/StatusBadge";
-import { playSelectionHaptic } from "@/components/ui/haptics";
-import { Icon } from "@/components/ui/icon";
+import { Chevron } from "@/components/ui/chevron";
 import { IconButton } from "@/components/ui/icon-button";
 import { Touchable } from "@/components/ui/touchable";
 import { spacing } from "@/constants/theme";
@@ -19,13 +16,13 @@ import { getProjectStatus } from "@/lib/project-index";
 
 import { RowContent } from "./RowContent";
 
-export function ProjectRow({
-  projectId,
-  isExpanded,
-}: {
+interface ProjectRowProps {
   projectId: string;
   isExpanded: boolean;
-}): ReactNode {
+  onToggle: (projectId: string) => void;
+}
+
+export function ProjectRow({ projectId, isExpanded, onToggle }: ProjectRowProps): ReactNode {
   const { profileId, projects } = useServer();
   const isConnected = useIsConnected();
   const project = useSelector(() => projects.index$.get()?.projects.get(projectId));
@@ -46,13 +43,10 @@ export function ProjectRow({
         aria-label={[project.name, ...counts, ...(status ? [getStatusLabel(status)] : [])].join(
           ", ",
         )}
-        onPress={() => {
-          playSelectionHaptic();
-          projects.toggleCollapsed(projectId);
-        }}
+        onPress={() => onToggle(projectId)}
         style={styles.row}
       >
-        <Icon color="textSecondary" source={isExpanded ? ChevronDown : ChevronRight} />
+        <Chevron isExpanded={isExpanded} key={projectId} />
         <RowContent
           metadata={counts.join(" · ")}
           status={status}

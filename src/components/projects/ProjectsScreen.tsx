@@ -18,6 +18,7 @@ import { spacing } from "@/constants/theme";
 import { useServer } from "@/hooks/use-server";
 
 import { ProjectList } from "./ProjectList";
+import { ProjectsSkeleton } from "./ProjectsSkeleton";
 import { WaitingSection } from "./WaitingSection";
 
 export function ProjectsScreen(): ReactNode {
@@ -67,12 +68,12 @@ export function ProjectsScreen(): ReactNode {
           {groups ? (
             <EmptyState
               action={{ label: "Refresh", onPress: projects.refresh }}
-              detail="Start a session there and it will appear here."
+              detail="Start a session on it, and its project appears here."
               icon={FolderOpen}
               title="No projects on this server yet."
             />
           ) : (
-            <FirstLoadState refresher={projects} />
+            <FirstLoadState refresher={projects} skeleton={<ProjectsSkeleton />} />
           )}
         </>
       )}

@@ -27,7 +27,7 @@ export function RowContent({ title, titleVariant, metadata, status }: RowContent
     <>
       <View style={styles.lines}>
         <View style={styles.titleLine}>
-          <Text numberOfLines={1} style={styles.title} variant={titleVariant}>
+          <Text numberOfLines={isNarrow ? 2 : 1} style={styles.title} variant={titleVariant}>
             {title}
           </Text>
           {isNarrow && badge}
@@ -44,5 +44,6 @@ export function RowContent({ title, titleVariant, metadata, status }: RowContent
 const styles = StyleSheet.create({
   lines: { flex: 1, paddingVertical: 10 },
   titleLine: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  title: { flex: 1 },
+  // A right-to-left title stays above its metadata.
+  title: { flex: 1, textAlign: "left" },
 });

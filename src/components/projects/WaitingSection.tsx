@@ -20,6 +20,8 @@ import type { WaitingSession } from "@/state/waiting-sessions";
 
 /** The rows are not virtualised, so they are revealed a page at a time. */
 const PAGE_SIZE = 4;
+/** A detail can be a whole diff, and a screen reader reads all of the row's label. */
+const MAX_DETAIL_LENGTH = 200;
 
 /** The sessions of all profiles that need input. It renders nothing if there is none. */
 export function WaitingSection({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
@@ -63,7 +65,7 @@ function WaitingRow({ profileId, session }: WaitingSession): ReactNode {
   const { question = "Waiting for your reply", detail } = session.inputRequest ?? {};
   const summary = [
     isActiveServer ? undefined : serverName,
-    detail ? `${question} ${detail}` : question,
+    detail ? `${question} ${detail.slice(0, MAX_DETAIL_LENGTH).replace(/\s+/g, " ")}` : question,
   ]
     .filter(Boolean)
     .join(" · ");
@@ -84,7 +86,7 @@ function WaitingRow({ profileId, session }: WaitingSession): ReactNode {
             {waitTime}
           </Text>
         </View>
-        <Text color="textSecondary" numberOfLines={1} variant="caption">
+        <Text color="textSecondary" numberOfLines={2} variant="caption">
           {summary}
         </Text>
       </View>
@@ -103,5 +105,5 @@ const styles = StyleSheet.create({
   },
   lines: { flex: 1 },
   titleLine: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, textAlign: "left" },
 });

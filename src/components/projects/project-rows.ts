@@ -2,7 +2,7 @@ import type { ProjectGroup } from "@/lib/project-index";
 
 export type ProjectListRow =
   | { type: "project"; key: string; projectId: string; isExpanded: boolean; isLast: boolean }
-  | { type: "session"; key: string; sessionId: string; isLast: boolean };
+  | { type: "session"; key: string; projectId: string; sessionId: string; isLast: boolean };
 
 /** Flattens the cards into rows, so that a project with many sessions is virtualised too. */
 export function createProjectRows(
@@ -23,6 +23,7 @@ export function createProjectRows(
       ...sessions.map(({ id }, index): ProjectListRow => ({
         type: "session",
         key: `session:${id}`,
+        projectId: group.id,
         sessionId: id,
         isLast: index === sessions.length - 1,
       })),

@@ -4,7 +4,6 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 
 import { EmptyState, ErrorState } from "@/components/ui/empty-state";
-import { Skeleton } from "@/components/ui/skeleton";
 import { useServer } from "@/hooks/use-server";
 import { describeError } from "@/lib/client/error-description";
 import type { Refresher } from "@/state/refresher";
@@ -19,10 +18,10 @@ const NO_NETWORK_DESCRIPTION = {
 /** Fills a screen that has no cached data yet: loading, offline, token rejected or failed. */
 export function FirstLoadState({
   refresher,
-  skeleton = <Skeleton />,
+  skeleton,
 }: {
   refresher: Pick<Refresher, "error$" | "refresh">;
-  skeleton?: ReactNode;
+  skeleton: ReactNode;
 }): ReactNode {
   const { profileId, connection, status$ } = useServer();
   const { state, error } = useSelector(status$.get);

@@ -99,3 +99,16 @@ test("returns to Welcome after the last server is deleted", async () => {
 
   expect(await screen.findByRole("button", { name: "Explore a demo" })).toBeOnTheScreen();
 });
+
+test("closes to Welcome after the demo was exited from the editor", async () => {
+  renderApp();
+  await pressButton("Explore a demo");
+  await pressTab("Servers");
+  await pressButton("Add server");
+  await pressButton("Exit and add a server");
+  await screen.findByLabelText("Server address");
+
+  await pressButton("Close");
+
+  expect(await screen.findByRole("button", { name: "Explore a demo" })).toBeOnTheScreen();
+});

@@ -5,6 +5,7 @@ import EyeOff from "lucide-react-native/icons/eye-off";
 import { useEffect, useState, type ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
+import { ButtonStack } from "@/components/ui/button-stack";
 import { ConfirmationSheet } from "@/components/ui/confirmation-sheet";
 import { FormField } from "@/components/ui/form-field";
 import { FormLayout } from "@/components/ui/form-layout";
@@ -57,22 +58,24 @@ export function ServerForm({
 
   return (
     <FormLayout
-      result={<ServerFormResult state={state} />}
       footer={
         <>
-          <Button
-            isDisabled={isBusy && state.type !== "testing"}
-            isLoading={state.type === "testing"}
-            label="Test connection"
-            onPress={testServer}
-            variant="secondary"
-          />
-          <Button
-            isDisabled={isBusy && state.type !== "saving"}
-            isLoading={state.type === "saving"}
-            label="Save"
-            onPress={saveServer}
-          />
+          <ServerFormResult state={state} />
+          <ButtonStack>
+            <Button
+              isDisabled={isBusy && state.type !== "testing"}
+              isLoading={state.type === "testing"}
+              label="Test connection"
+              onPress={testServer}
+              variant="secondary"
+            />
+            <Button
+              isDisabled={isBusy && state.type !== "saving"}
+              isLoading={state.type === "saving"}
+              label="Save"
+              onPress={saveServer}
+            />
+          </ButtonStack>
         </>
       }
     >

@@ -3,10 +3,12 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Pencil from "lucide-react-native/icons/pencil";
 import Power from "lucide-react-native/icons/power";
 import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native-unistyles";
 
 import { RowCard } from "@/components/ui/card";
 import { MenuItem } from "@/components/ui/menu-item";
 import { Sheet } from "@/components/ui/sheet";
+import { colors } from "@/constants/theme";
 import { useOpenSession } from "@/hooks/use-open-session";
 import { useIsConnected, useServer } from "@/hooks/use-server";
 import { useStores } from "@/hooks/use-stores";
@@ -37,7 +39,7 @@ export function SessionMenu({ session, onClose }: SessionMenuProps): ReactNode {
   if (step === "end") return <EndSessionSheet onClose={onClose} session={session} />;
   return (
     <Sheet onClose={onClose} title={session.title}>
-      <RowCard>
+      <RowCard style={styles.menu}>
         {next && (
           <MenuItem
             icon={CircleAlert}
@@ -66,3 +68,7 @@ export function SessionMenu({ session, onClose }: SessionMenuProps): ReactNode {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  menu: { backgroundColor: colors.selected },
+});

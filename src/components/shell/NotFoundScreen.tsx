@@ -4,16 +4,16 @@ import type { ReactNode } from "react";
 
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
-import { useStores } from "@/hooks/use-stores";
+import { useStartRoute } from "@/hooks/use-start-route";
 
 export function NotFoundScreen(): ReactNode {
-  const { profiles } = useStores();
+  const startRoute = useStartRoute();
   return (
     <Screen>
       <EmptyState
         action={{
-          label: "Go to the start",
-          onPress: () => router.dismissTo(profiles.getActiveProfile() ? "/" : "/welcome"),
+          label: startRoute === "/" ? "Back to projects" : "Get started",
+          onPress: () => router.dismissTo(startRoute),
         }}
         detail="That link doesn't lead anywhere in Panehop."
         icon={Compass}

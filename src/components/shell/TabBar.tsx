@@ -11,6 +11,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { colors, radius, sizes, spacing } from "@/constants/theme";
+import { useIsCompactLandscape } from "@/hooks/use-is-compact-landscape";
 import { useStores } from "@/hooks/use-stores";
 
 const TABS = [
@@ -24,6 +25,7 @@ const MAX_BADGE_COUNT = 99;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { waitingSessions$ } = useStores();
   const waitingCount = useSelector(() => waitingSessions$.get().length);
+  const isCompact = useIsCompactLandscape();
 
   return (
     <View style={styles.bar(insets.bottom)}>
@@ -39,25 +41,32 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               key={routeName}
               onPress={() => navigation.navigate(routeName)}
               role="tab"
-              style={styles.tab}
+              style={[styles.tab, isCompact && styles.compactTab]}
             >
               <View>
                 <Icon color={color} size={22} source={icon} />
                 {badgeCount > 0 && (
-                  <View style={styles.badge}>
-                    <Text
-                      allowFontScaling={false}
-                      color="textInverse"
-                      numberOfLines={1}
-                      style={styles.label}
-                      variant="heading"
-                    >
-                      {Math.min(badgeCount, MAX_BADGE_COUNT)}
-                    </Text>
+                  <View style={styles.badgeSlot}>
+                    <View style={styles.badge}>
+                      <Text
+                        allowFontScaling={false}
+                        color="textInverse"
+                        numberOfLines={1}
+                        style={styles.label}
+                        variant="heading"
+                      >
+                        {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+                      </Text>
+                    </View>
                   </View>
                 )}
               </View>
-              <Text color={color} maxFontSizeMultiplier={1.3} style={styles.label} variant="badge">
+              <Text
+                color={color}
+                maxFontSizeMultiplier={1.3}
+                style={!isCompact && styles.label}
+                variant="badge"
+              >
                 {label}
               </Text>
             </Touchable>
@@ -78,11 +87,11 @@ const styles = StyleSheet.create({
   }),
   tabs: { width: "100%", maxWidth: sizes.maxContentWidth, flexDirection: "row" },
   tab: { flex: 1, minHeight: 54, alignItems: "center", justifyContent: "center", gap: spacing.xxs },
+  compactTab: { minHeight: sizes.touchTarget, flexDirection: "row", gap: spacing.lg },
   label: { fontSize: 11, lineHeight: 16 },
+  // Wider than the icon, which would otherwise limit the width of the count.
+  badgeSlot: { position: "absolute", top: -4, left: 16, width: 40, alignItems: "flex-start" },
   badge: {
-    position: "absolute",
-    top: -4,
-    right: -11,
     minWidth: 17,
     alignItems: "center",
     paddingHorizontal: spacing.xs,

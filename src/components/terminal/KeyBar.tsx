@@ -19,12 +19,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 import { colors, sizes, spacing } from "@/constants/theme";
+import { useIsCompactLandscape } from "@/hooks/use-is-compact-landscape";
 import { useStores } from "@/hooks/use-stores";
 import type { TerminalInputStore } from "@/state/terminal-input-store";
 
 import { CtrlKey } from "./CtrlKey";
 import { Key } from "./Key";
-import { useIsCompactLandscape } from "./use-is-compact-landscape";
 
 interface KeyBarProps {
   input: TerminalInputStore;

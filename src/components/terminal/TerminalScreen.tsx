@@ -10,6 +10,7 @@ import { ConnectionBanner } from "@/components/servers/ConnectionBanner";
 import { FallbackBanner } from "@/components/session/FallbackBanner";
 import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Screen } from "@/components/ui/screen";
+import { useIsCompactLandscape } from "@/hooks/use-is-compact-landscape";
 import { useMarkSessionOpen } from "@/hooks/use-mark-session-open";
 import { useRouteParam } from "@/hooks/use-route-param";
 import { useConnectionState, useServer, useSession } from "@/hooks/use-server";
@@ -21,7 +22,6 @@ import { TerminalHeader } from "./TerminalHeader";
 import { TerminalInput } from "./TerminalInput";
 import { EndedFooter, TerminalStatus } from "./TerminalStatus";
 import { TerminalView } from "./TerminalView";
-import { useIsCompactLandscape } from "./use-is-compact-landscape";
 
 export function TerminalScreen(): ReactNode {
   const sessionId = useRouteParam("sessionId") ?? "";

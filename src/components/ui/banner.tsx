@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import Animated from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 
 import { colors, sizes, spacing } from "@/constants/theme";
@@ -10,6 +11,7 @@ import { Card } from "./card";
 import { Icon, type IconSource } from "./icon";
 import { Text } from "./text";
 import type { Tone } from "./tone";
+import { FADE_IN } from "./transitions";
 
 export interface Action {
   label: string;
@@ -27,16 +29,18 @@ interface BannerProps {
 export function Banner({ tone, icon, title, detail, action }: BannerProps): ReactNode {
   useAnnouncement(`${title}. ${detail}`);
   return (
-    <Card style={[styles.banner, tone === "neutral" && styles.neutral]} tone={tone}>
-      <Icon color={tone === "neutral" ? "textSecondary" : tone} source={icon} />
-      <View style={styles.message}>
-        <Text variant="heading">{title}</Text>
-        <Text color="textSecondary" variant="caption">
-          {detail}
-        </Text>
-      </View>
-      {action && <Button label={action.label} onPress={action.onPress} variant="plain" />}
-    </Card>
+    <Animated.View entering={FADE_IN}>
+      <Card style={[styles.banner, tone === "neutral" && styles.neutral]} tone={tone}>
+        <Icon color={tone === "neutral" ? "textSecondary" : tone} source={icon} />
+        <View style={styles.message}>
+          <Text variant="heading">{title}</Text>
+          <Text color="textSecondary" variant="caption">
+            {detail}
+          </Text>
+        </View>
+        {action && <Button label={action.label} onPress={action.onPress} variant="plain" />}
+      </Card>
+    </Animated.View>
   );
 }
 
@@ -59,5 +63,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   neutral: { backgroundColor: colors.selected },
-  message: { flex: 1, paddingVertical: spacing.sm, paddingLeft: 10, paddingRight: spacing.xs },
+  message: { flex: 1, paddingVertical: spacing.sm, paddingLeft: 10, paddingRight: spacing.sm },
 });

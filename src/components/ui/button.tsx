@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: 10,
     paddingVertical: spacing.sm,
     borderRadius: radius.md,
     borderWidth: 1,

@@ -1,4 +1,7 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native-unistyles";
+
+import { spacing } from "@/constants/theme";
 
 import { Button } from "./button";
 import { ButtonRow } from "./button-row";
@@ -31,7 +34,9 @@ export function ConfirmationSheet({
 
   return (
     <Sheet onClose={onCancel} title={title}>
-      <Text color="textSecondary">{detail}</Text>
+      <Text color="textSecondary" style={styles.detail}>
+        {detail}
+      </Text>
       <ButtonRow>
         <Button label="Cancel" onPress={onCancel} variant="secondary" />
         <Button
@@ -44,3 +49,7 @@ export function ConfirmationSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  detail: { marginTop: -spacing.xs, marginBottom: spacing.sm },
+});

@@ -4,6 +4,7 @@ import { ScrollView } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { spacing, type ColorName } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { describeError } from "@/lib/client/error-description";
 
 import type { Action } from "./banner";
@@ -30,7 +31,7 @@ export function EmptyState({
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
       <IconWell color={iconColor} size={56} source={icon} />
-      <Text style={[styles.text, styles.spaced]} variant="title">
+      <Text role="heading" style={[styles.text, styles.spaced]} variant="title">
         {title}
       </Text>
       {detail && (
@@ -38,15 +39,17 @@ export function EmptyState({
           {detail}
         </Text>
       )}
-      {action && <Button {...action} style={[styles.action, styles.spaced]} variant="secondary" />}
+      {action && <Button {...action} style={styles.action} variant="secondary" />}
     </ScrollView>
   );
 }
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+  const description = describeError(error);
+  useAnnouncement(description.title);
   return (
     <EmptyState
-      {...describeError(error)}
+      {...description}
       action={{ label: "Retry", onPress: onRetry }}
       icon={CircleX}
       iconColor="danger"
@@ -64,5 +67,5 @@ const styles = StyleSheet.create({
   },
   text: { maxWidth: 320, textAlign: "center" },
   spaced: { marginTop: spacing.sm },
-  action: { minWidth: 140 },
+  action: { minWidth: 140, marginTop: spacing.lg, paddingHorizontal: spacing.xl },
 });

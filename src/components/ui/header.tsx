@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { sizes, spacing } from "@/constants/theme";
+import { useStartRoute } from "@/hooks/use-start-route";
 
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
@@ -62,17 +63,25 @@ export function BackButton(): ReactNode {
 }
 
 export function CloseButton(): ReactNode {
-  return <IconButton icon={X} label="Close" onPress={() => router.back()} />;
+  const startRoute = useStartRoute();
+
+  function closeScreen(): void {
+    // Exiting the demo from a form removes every screen below it.
+    if (router.canGoBack()) router.back();
+    else router.replace(startRoute);
+  }
+
+  return <IconButton icon={X} label="Close" onPress={closeScreen} />;
 }
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 64,
+    minHeight: sizes.header,
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.xs,
+    gap: 6,
     paddingHorizontal: spacing.lg - (sizes.touchTarget - sizes.roundButton) / 2,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   side: { flexGrow: 1, flexDirection: "row" },
   trailingSide: { justifyContent: "flex-end" },

@@ -6,7 +6,7 @@ import { colors, spacing } from "@/constants/theme";
 
 type ListProps<Item> = Pick<
   LegendListProps<Item>,
-  "estimatedItemSize" | "getItemType" | "keyExtractor" | "ListHeaderComponent"
+  "estimatedItemSize" | "extraData" | "getItemType" | "keyExtractor" | "ListHeaderComponent"
 > & {
   data: readonly Item[];
   renderItem: (info: { item: Item }) => ReactNode;

@@ -17,21 +17,18 @@ interface ScreenProps {
 export function Screen({ children, isFullWidth = false }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <View style={styles.screen(insets.top, insets.left, insets.right)}>
+    <View style={styles.screen(insets.top)}>
       <DemoRibbon />
-      <View style={[styles.content, !isFullWidth && styles.limitedWidth]}>{children}</View>
+      <View style={styles.safeArea(insets.left, insets.right)}>
+        <View style={[styles.content, !isFullWidth && styles.limitedWidth]}>{children}</View>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: (paddingTop: number, paddingLeft: number, paddingRight: number) => ({
-    flex: 1,
-    paddingTop,
-    paddingLeft,
-    paddingRight,
-    backgroundColor: colors.background,
-  }),
+  screen: (paddingTop: number) => ({ flex: 1, paddingTop, backgroundColor: colors.background }),
+  safeArea: (paddingLeft: number, paddingRight: number) => ({ flex: 1, paddingLeft, paddingRight }),
   content: { flex: 1, width: "100%", alignSelf: "center" },
   limitedWidth: { maxWidth: sizes.maxContentWidth },
 });

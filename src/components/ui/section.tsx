@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { spacing } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
 
 import { Text } from "./text";
 
@@ -16,6 +17,7 @@ interface SectionProps {
 }
 
 export function Section({ label, hint, error, children }: SectionProps): ReactNode {
+  useAnnouncement(error);
   return (
     <View style={styles.section}>
       <Text color="textSecondary" style={styles.caption} variant="caption">

@@ -54,7 +54,7 @@ export function SegmentedControl<Value extends string>({
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Icon color={color} size={16} source={segment.icon} />
-              <Text color={color} style={styles.label} variant="label">
+              <Text color={color} maxFontSizeMultiplier={1.2} style={styles.label} variant="label">
                 {segment.label}
               </Text>
             </View>
@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.md - SEGMENT_INSET,
   },
   selected: { backgroundColor: colors.selected },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: "center" },
 });

@@ -6,13 +6,16 @@ import BottomSheet, {
 import { Portal } from "@rn-primitives/portal";
 import { use, useEffect, useId, type ReactNode } from "react";
 import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 import { colors, radius, sizes, spacing } from "@/constants/theme";
 import { ServerStoreContext } from "@/hooks/use-server";
 
+import { useRegisterSheet } from "./sheet-host";
 import { Text } from "./text";
+import { FADE_OUT } from "./transitions";
 
 interface SheetProps {
   title: string;
@@ -39,6 +42,7 @@ export function Sheet({
   // A portal's children inherit the host's context, which has no server.
   const server = use(ServerStoreContext);
 
+  useRegisterSheet();
   useEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
@@ -51,9 +55,10 @@ export function Sheet({
 
   return (
     <Portal name={portalName}>
-      <View
+      <Animated.View
         aria-label={title}
         aria-modal
+        exiting={FADE_OUT}
         onAccessibilityEscape={isDismissible ? onClose : undefined}
         role="dialog"
         style={styles.overlay}
@@ -83,7 +88,7 @@ export function Sheet({
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
-      </View>
+      </Animated.View>
     </Portal>
   );
 }

@@ -4,31 +4,35 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { colors, radius, spacing } from "@/constants/theme";
 
-import { Card } from "./card";
+import { Pulse } from "./pulse";
 
-const TITLE_WIDTHS: DimensionValue[] = ["42%", "30%", "52%", "36%"];
-
-/** Placeholder cards, shown until the first data arrives. */
-export function Skeleton(): ReactNode {
+/** Fills a screen until its first data arrives. `children` have the shape of that data. */
+export function Skeleton({ children }: { children: ReactNode }): ReactNode {
   return (
-    <View accessible aria-label="Loading" role="progressbar" style={styles.list}>
-      {TITLE_WIDTHS.map((width, index) => (
-        <Card key={index} style={styles.card}>
-          <View style={styles.bar(width, 14)} />
-          <View style={styles.bar("68%", 10)} />
-        </Card>
-      ))}
+    <View accessible aria-label="Loading" role="progressbar" style={styles.frame}>
+      <Pulse>
+        <View style={styles.shapes}>{children}</View>
+      </Pulse>
     </View>
   );
 }
 
+interface SkeletonBarProps {
+  width: DimensionValue;
+  height: number;
+}
+
+export function SkeletonBar({ width, height }: SkeletonBarProps): ReactNode {
+  return <View style={styles.bar(width, height)} />;
+}
+
 const styles = StyleSheet.create({
-  list: { flex: 1, gap: 10, paddingHorizontal: spacing.lg, overflow: "hidden" },
-  card: { gap: spacing.sm, padding: 14 },
+  frame: { flex: 1, paddingHorizontal: spacing.lg, overflow: "hidden" },
+  shapes: { flexGrow: 1, gap: 10 },
   bar: (width: DimensionValue, height: number) => ({
     width,
     height,
-    borderRadius: radius.sm,
+    borderRadius: radius.full,
     backgroundColor: colors.softFill,
   }),
 });

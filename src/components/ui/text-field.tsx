@@ -73,7 +73,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    // Translucent, so that the field stands out from a sheet as it does from a screen.
+    backgroundColor: colors.softFill,
   },
   focused: { borderColor: colors.borderStrong },
   error: { borderColor: applyOpacity(colors.danger, 0.6) },

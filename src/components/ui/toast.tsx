@@ -5,37 +5,44 @@ import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
-import { colors, durations, radius, spacing } from "@/constants/theme";
+import { applyOpacity, colors, durations, radius, sizes, spacing } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useStores } from "@/hooks/use-stores";
 
 import { Text } from "./text";
+import { FADE_OUT } from "./transitions";
 
 /** Shows the current toast below the header, where the keyboard cannot cover it. */
 export function Toast(): ReactNode {
-  const { toasts } = useStores();
+  const { isDemo, toasts } = useStores();
   const message = useSelector(toasts.message$.get);
   const insets = useSafeAreaInsets();
   useAnnouncement(message);
 
-  if (!message) return null;
+  // The layer stays mounted, so that a toast can fade out.
   return (
-    <View style={styles.layer(insets.top)}>
-      <Animated.View entering={FadeInUp.duration(durations.transitionMs)}>
-        <View role="alert" style={styles.toast}>
-          <Text color="textInverse" variant="label">
-            {message}
-          </Text>
-        </View>
-      </Animated.View>
+    <View style={styles.layer(insets.top + (isDemo ? sizes.demoRibbon : 0))}>
+      {message && (
+        <Animated.View
+          entering={FadeInUp.duration(durations.transitionMs)}
+          exiting={FADE_OUT}
+          key={message}
+        >
+          <View role="alert" style={styles.toast}>
+            <Text color="textInverse" variant="label">
+              {message}
+            </Text>
+          </View>
+        </Animated.View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: (topInset: number) => ({
+  layer: (headerTop: number) => ({
     position: "absolute",
-    top: topInset + 68,
+    top: headerTop + sizes.header + spacing.xs,
     left: spacing.lg,
     right: spacing.lg,
     alignItems: "center",
@@ -47,5 +54,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radius.lg,
     backgroundColor: colors.text,
+    boxShadow: `0 4px 16px ${applyOpacity(colors.backdrop, 0.5)}`,
   },
 });

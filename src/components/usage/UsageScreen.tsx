@@ -14,6 +14,7 @@ import { useServer } from "@/hooks/use-server";
 import type { Account } from "@/lib/protocol/records";
 
 import { AccountCard } from "./AccountCard";
+import { UsageSkeleton } from "./UsageSkeleton";
 
 /** The server sends no event for usage, so the screen polls while it is visible. */
 const POLL_INTERVAL_MS = 60_000;
@@ -33,7 +34,7 @@ export function UsageScreen(): ReactNode {
           <AccountList accounts={list.accounts} />
         </>
       ) : (
-        <FirstLoadState refresher={accounts} />
+        <FirstLoadState refresher={accounts} skeleton={<UsageSkeleton />} />
       )}
     </Screen>
   );

@@ -74,7 +74,7 @@ export const PROJECT_SCENARIOS: Scenario[] = [
       failRequests();
       await captureScene("projects-error", "The server had a problem");
       await page.context().setOffline(true);
-      await captureScene("projects-offline-uncached", "Offline");
+      await captureScene("projects-offline-uncached", /isn't connected to a network/);
     },
   },
   {
