@@ -1,19 +1,24 @@
 import { CODEX } from "../../dev/server/agents/codex/codex";
-import { expect, test } from "./fixtures";
+import { expect, test as baseTest, type TestAgent } from "./fixtures";
 
 const CONFLICT = { code: "conflict" };
 
-function requestApproval(...commands: string[]) {
-  return { commands, needsApproval: true };
-}
+const test = baseTest.extend<{ startRequesting(...responses: string[][]): Promise<TestAgent> }>({
+  /** Starts an agent whose model asks to run the commands of each response in parallel. */
+  startRequesting: ({ workstation, startAgent }, provide) =>
+    provide((...responses) => {
+      workstation.model.enqueue(
+        ...responses.map((commands) => ({ commands, needsApproval: true })),
+      );
+      return startAgent({ firstPrompt: "Create files" });
+    }),
+});
 
 test("approves the command that it shows when two requests are open", async ({
-  workstation,
-  startAgent,
+  startRequesting,
   hasProjectFile,
 }) => {
-  workstation.model.enqueue(requestApproval("touch one", "touch two"));
-  const agent = await startAgent({ firstPrompt: "Create two files" });
+  const agent = await startRequesting(["touch one", "touch two"]);
   const { inputRequest } = await agent.expectSession({
     inputRequest: { detail: expect.any(String) },
   });
@@ -27,13 +32,11 @@ test("approves the command that it shows when two requests are open", async ({
 });
 
 test("approves a command that is too long for the pane", async ({
-  workstation,
-  startAgent,
+  startRequesting,
   hasProjectFile,
 }) => {
   const command = `${"true\n".repeat(80)}touch long`;
-  workstation.model.enqueue(requestApproval(command));
-  const agent = await startAgent({ firstPrompt: "Run a script" });
+  const agent = await startRequesting([command]);
 
   await agent.answer(await agent.expectApproval(command), "allow");
 
@@ -56,9 +59,8 @@ test("approves an edit and records its diff", async ({ workstation, startAgent }
   );
 });
 
-test("lets the desktop answer", async ({ workstation, startAgent, hasProjectFile }) => {
-  workstation.model.enqueue(requestApproval("touch desktop"));
-  const agent = await startAgent({ firstPrompt: "Create a file" });
+test("lets the desktop answer", async ({ workstation, startRequesting, hasProjectFile }) => {
+  const agent = await startRequesting(["touch desktop"]);
   await agent.expectApproval("touch desktop");
 
   await (await workstation.tmux.attachDesktop(agent.paneId)).type("y");
@@ -68,12 +70,10 @@ test("lets the desktop answer", async ({ workstation, startAgent, hasProjectFile
 });
 
 test("refuses an answer to a request that the desktop has replaced", async ({
-  workstation,
-  startAgent,
+  startRequesting,
   hasProjectFile,
 }) => {
-  workstation.model.enqueue(requestApproval("touch first"), requestApproval("touch second"));
-  const agent = await startAgent({ firstPrompt: "Create two files" });
+  const agent = await startRequesting(["touch first"], ["touch second"]);
   const staleId = await agent.expectApproval("touch first");
   await agent.pressKeys("y");
   await agent.expectScreen("$ touch second");
@@ -85,12 +85,10 @@ test("refuses an answer to a request that the desktop has replaced", async ({
 });
 
 test("refuses a reply as soon as an approval is on the screen", async ({
-  workstation,
-  startAgent,
+  startRequesting,
   hasProjectFile,
 }) => {
-  workstation.model.enqueue(requestApproval("touch unapproved"));
-  const agent = await startAgent({ firstPrompt: "Create a file" });
+  const agent = await startRequesting(["touch unapproved"]);
   await agent.expectScreen("Would you like to run");
 
   await expect(agent.reply("y")).rejects.toMatchObject(CONFLICT);
@@ -100,12 +98,10 @@ test("refuses a reply as soon as an approval is on the screen", async ({
 });
 
 test("approves nothing with the key that submits a reply", async ({
-  workstation,
-  startAgent,
+  startRequesting,
   hasProjectFile,
 }) => {
-  workstation.model.enqueue(requestApproval("touch unapproved"));
-  const agent = await startAgent({ firstPrompt: "Create a file" });
+  const agent = await startRequesting(["touch unapproved"]);
   await agent.expectApproval("touch unapproved");
 
   await agent.pressKeys(CODEX.keys.submit, CODEX.keys.deny);
@@ -115,13 +111,11 @@ test("approves nothing with the key that submits a reply", async ({
 });
 
 test("stops a turn that is waiting for an approval", async ({
-  workstation,
   api,
-  startAgent,
+  startRequesting,
   hasProjectFile,
 }) => {
-  workstation.model.enqueue(requestApproval("touch stopped"));
-  const agent = await startAgent({ firstPrompt: "Create a file" });
+  const agent = await startRequesting(["touch stopped"]);
   await agent.expectApproval("touch stopped");
 
   await api.interruptSession(agent.id);

@@ -18,7 +18,7 @@ interface AgentFixtures {
   hasProjectFile(name: string): boolean;
 }
 
-type TestAgent = ReturnType<typeof createTestAgent>;
+export type TestAgent = ReturnType<typeof createTestAgent>;
 
 export const test = baseTest.extend<AgentFixtures>({
   // oxlint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.

@@ -1,8 +1,6 @@
-import { execFileSync } from "node:child_process";
 import { appendFile, readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 
-import { createCodexHome } from "./codex-home";
 import { expect, test } from "./fixtures";
 
 test("titles a session by its first prompt", async ({ startAgent }) => {
@@ -49,16 +47,14 @@ test("holds the first prompt until the desktop trusts a new directory", async ({
   workstation,
   startAgent,
 }) => {
-  const { accountDirectory, model, tmux } = workstation;
-  await createCodexHome(accountDirectory, model.url, tmux.homeDirectory);
-  execFileSync("git", ["init", "--quiet", tmux.directory]);
+  await workstation.revokeProjectTrust();
   const agent = await startAgent({ firstPrompt: "Hello" });
   await agent.expectSession({ status: "needsInput", inputRequest: { requiresTerminal: true } });
 
   await agent.pressKeys("Enter");
 
   await agent.expectStatus("finished");
-  expect(model.prompts).toEqual(["Hello"]);
+  expect(workstation.model.prompts).toEqual(["Hello"]);
 });
 
 test("follows a new conversation that the desktop starts", async ({ workstation, startAgent }) => {

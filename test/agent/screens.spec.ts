@@ -108,3 +108,18 @@ test("a missing account runs under the system account and shows the banner", asy
   await expectText(page, "Finished");
   expect(existsSync(path.join(workstation.tmux.homeDirectory, ".codex/sessions"))).toBe(true);
 });
+
+test("a question that only the terminal can answer opens the terminal", async ({
+  page,
+  workstation,
+}) => {
+  await workstation.revokeProjectTrust();
+  await createAgentSession(page, "Hello");
+
+  await page
+    .getByRole("group", { name: "Input request" })
+    .getByRole("button", { name: "Open terminal" })
+    .click();
+
+  await expect(getTerminalRows(page).filter({ hasText: /trust/i }).first()).toBeAttached();
+});

@@ -1,4 +1,4 @@
-import { spawn } from "node:child_process";
+import { execFileSync, spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { mkdir, writeFile } from "node:fs/promises";
@@ -57,6 +57,11 @@ export async function startWorkstation() {
     model,
     tmux,
     accountDirectory,
+    /** Makes Codex ask at start whether to trust the project, which it does only in a repository. */
+    async revokeProjectTrust() {
+      execFileSync("git", ["init", "--quiet", directory]);
+      await createCodexHome(accountDirectory, model.url, homeDirectory);
+    },
     stopServer: () => server.stop(),
     async startServer() {
       server = await spawnDevServer([...serverArguments, "--port", new URL(url).port], serverEnv);

@@ -20,8 +20,9 @@ export interface PaneHistory {
   getPage(query: HistoryQuery): Promise<HistoryPage>;
 }
 
-/** Covers the output since the last capture, so that the whole history is rarely captured. */
+/** Covers the output since the last capture, so that a deeper capture is rarely needed. */
 const MARGIN_ROW_COUNT = 500;
+const DEPTH_GROWTH_FACTOR = 4;
 /** A client that has streamed a history of this size still holds all of it. */
 const CLIENT_SCROLLBACK_ROW_COUNT = 5000;
 
@@ -55,7 +56,7 @@ export function createPaneHistory(
       const skippedRowCount = historySize - capture.historyRows.length;
       const hasRange = startIndex !== undefined && startIndex + skippedRowCount <= firstIndex;
       if (!hasRange && skippedRowCount > 0) {
-        historyDepth = historySize + MARGIN_ROW_COUNT;
+        historyDepth *= DEPTH_GROWTH_FACTOR;
         continue;
       }
       if (snapshotCount === previousSnapshotCount) updateAnchor(capture, startIndex);
