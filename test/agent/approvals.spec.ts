@@ -49,7 +49,7 @@ test("approves an edit and records its diff", async ({ workstation, startAgent }
   workstation.model.enqueue({ patch });
   const agent = await startAgent({ firstPrompt: "Add notes" });
 
-  await agent.answer(await agent.expectApproval(patch), "allow");
+  await agent.answer(await agent.expectApproval("Add File: notes.txt\n+hello"), "allow");
 
   await expect.poll(agent.getEntries).toContainEqual(
     expect.objectContaining({

@@ -116,10 +116,7 @@ test("a question that only the terminal can answer opens the terminal", async ({
   await workstation.revokeProjectTrust();
   await createAgentSession(page, "Hello");
 
-  await page
-    .getByRole("group", { name: "Input request" })
-    .getByRole("button", { name: "Open terminal" })
-    .click();
+  await getButton(page, "Answer in the terminal").click();
 
   await expect(getTerminalRows(page).filter({ hasText: /trust/i }).first()).toBeAttached();
 });

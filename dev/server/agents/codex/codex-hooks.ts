@@ -23,8 +23,15 @@ export function parseHook(payload: unknown): HookEvent | undefined {
   if (hook.hook_event_name === "SessionStart") {
     return { type: "transcriptOpened", path: hook.transcript_path };
   }
-  const call = { toolName: hook.tool_name, input: hook.tool_input.command };
+  const { command } = hook.tool_input;
+  const isShell = hook.tool_name === SHELL_TOOL;
+  const call = { toolName: hook.tool_name, input: isShell ? command : removePatchMarkers(command) };
   if (hook.hook_event_name === "PostToolUse") return { type: "toolFinished", ...call };
-  const question = hook.tool_name === SHELL_TOOL ? "Run this command?" : "Make these edits?";
+  const question = isShell ? "Run this command?" : "Make these edits?";
   return { type: "approvalRequested", question, ...call };
+}
+
+/** Keeps each file's header, such as "Add File: notes.txt", and its lines. */
+function removePatchMarkers(patch: string): string {
+  return patch.replace(/^\*\*\* (?:(?:Begin|End) Patch$)?/gm, "").trim();
 }

@@ -29,7 +29,7 @@ test("shows a failed command's script, output and exit code", () => {
 
 test.each([
   [["read"], "read"],
-  [["list_files"], "search"],
+  [["search", "search"], "search"],
   [["read", "unknown"], "run"],
 ])("names a command whose parts are %j as %s", (types, name) => {
   expect(parseCommand({ parsed_cmd: types.map((type) => ({ type })) })?.tool?.name).toBe(name);

@@ -11,11 +11,8 @@ import { parseRecord, type CodexFileChange, type CodexItem } from "./codex-recor
 const DENIED_TEXT = "Denied.";
 /** Keeps a transcript page within a client's request timeout on a slow link. */
 const MAX_TOOL_TEXT_LENGTH = 65_536;
-const TOOL_NAME_BY_COMMAND_TYPE: Record<string, string> = {
-  read: "read",
-  search: "search",
-  list_files: "search",
-};
+/** The command types of Codex that are also tool names of the protocol. */
+const COMMAND_TOOL_NAMES = ["read", "search"];
 
 const apiErrorSchema = z.object({ error: z.object({ message: z.string() }) });
 
@@ -56,7 +53,7 @@ function createEntry(item: CodexItem): NewEntry {
     case "Plan":
       return { role: "agent", text: item.text };
     case "CommandExecution": {
-      const name = TOOL_NAME_BY_COMMAND_TYPE[getCommonType(item.parsed_cmd)] ?? "run";
+      const name = getCommandToolName(item.parsed_cmd);
       const exitNotice = item.exit_code ? `Exit code ${item.exit_code}` : "";
       const output = [item.aggregated_output?.trimEnd(), exitNotice].filter(Boolean).join("\n");
       const text = item.status === "declined" ? DENIED_TEXT : output;
@@ -91,10 +88,10 @@ function joinText(parts: { text?: string }[]): string {
   return parts.map((part) => part.text ?? "").join("");
 }
 
-/** Returns the type that all parts of a command line have, or "" if they differ. */
-function getCommonType(parts: { type: string }[]): string {
-  const type = parts[0]?.type ?? "";
-  return parts.every((part) => part.type === type) ? type : "";
+function getCommandToolName(parts: { type: string }[]): string {
+  const isCommonType = (name: string): boolean =>
+    parts.length > 0 && parts.every(({ type }) => type === name);
+  return COMMAND_TOOL_NAMES.find(isCommonType) ?? "run";
 }
 
 function formatCommand(command: string[]): string {
