@@ -5,6 +5,7 @@ import { ApiError } from "@/lib/protocol/api-error";
 
 import { createFakePhone } from "../../test/fakes/fake-phone";
 import { addCleanup } from "../../test/support/cleanup";
+import { waitUntil } from "../../test/support/wait-until";
 import { createServerStore } from "./server-store";
 import { createToastStore } from "./toast-store";
 
@@ -70,6 +71,24 @@ test("applies the events of a restarted server, whose revisions are lower", asyn
   restarted.addProject({ id: "api", name: "api" });
 
   expect(await when(() => server.projects.index$.get()?.projects.get("api")?.name)).toBe("api");
+});
+
+test("does not keep a new session that ended before its response arrived", async () => {
+  const { api, backend, server } = await createFixture();
+  api.createSession = async (request) => {
+    const session = await backend.api.createSession(request);
+    backend.removeSession(session.id);
+    return session;
+  };
+  const { projectId } = backend.getSession("postgres-17");
+
+  const { id } = await server.projects.createSession({
+    requestId: "1",
+    projectId,
+    kind: "terminal",
+  });
+
+  await waitUntil(() => expect(server.projects.index$.get()?.sessions.has(id)).toBe(false));
 });
 
 test("keeps the cached list when a refresh fails", async () => {

@@ -108,7 +108,11 @@ export function createProjectsStore({
       const session = await request((api) => api.createSession(sessionRequest));
       const index = index$.peek();
       // The session's event can arrive before the response, and then holds a newer status.
-      if (index && !index.sessions.has(session.id)) setIndex(setSession(index, session));
+      if (index && !index.sessions.has(session.id)) {
+        setIndex(setSession(index, session));
+        // The response has no revision, and the session may have ended while it was in transit.
+        void refresher.refresh();
+      }
       return session;
     },
     dispose() {

@@ -154,6 +154,15 @@ describe("input", () => {
     expect((await reconnection).lastInputSequence).toBe(2);
   });
 
+  test("reports a stream from before a restart as unknown, also on a second attempt", async () => {
+    const offset = await attachAndDisconnect();
+    host.close();
+    host = createFakeBackendHost();
+    (await attach({ offset })).channel.close();
+
+    expect((await attach({ offset })).lastInputSequence).toBeNull();
+  });
+
   test("refuses late input from a connection that its stream has replaced", async () => {
     const stale = await attach();
     await attach();

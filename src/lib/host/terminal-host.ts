@@ -39,7 +39,7 @@ export function createTerminalHost(backend: Backend): TerminalHost {
   const terminals = new Map<string, SharedTerminal>();
   /** The close timers of terminals that have no viewer, longest idle first. */
   const idleTimers = new Map<string, ReturnType<typeof setTimeout>>();
-  const inputStreams = createLruMap<{ lastSequence: number }>(MAX_INPUT_STREAM_COUNT);
+  const inputStreams = createLruMap<{ lastSequence: number | null }>(MAX_INPUT_STREAM_COUNT);
 
   function acquireTerminal(sessionId: string): SharedTerminal {
     cancelIdleTimer(sessionId);
@@ -76,7 +76,9 @@ export function createTerminalHost(backend: Backend): TerminalHost {
     const { sessionId, inputStreamId, offset, columnCount, rowCount } = request;
     const streamKey = JSON.stringify([sessionId, inputStreamId]);
     const knownStream = inputStreams.get(streamKey);
-    const stream = knownStream ?? { lastSequence: 0 };
+    // An unknown stream with an `offset` predates a restart. It stays null until its next input,
+    // because the client may miss this answer, and would take a later 0 as a request to resend.
+    const stream = knownStream ?? { lastSequence: offset === undefined ? 0 : null };
     inputStreams.set(streamKey, stream);
 
     const terminal = acquireTerminal(sessionId);
@@ -100,7 +102,7 @@ export function createTerminalHost(backend: Backend): TerminalHost {
       const current = findCurrentViewer();
       if (!current) throw new ApiError("conflict", `session "${sessionId}" is not attached`);
       await terminal.runInput(current, async (backendTerminal) => {
-        if (sequence <= stream.lastSequence) return;
+        if (sequence <= (stream.lastSequence ?? 0)) return;
         // Recorded first: a write that fails halfway must not be repeated.
         stream.lastSequence = sequence;
         await backendTerminal.writeInput(kind, data);
