@@ -65,6 +65,15 @@ test("deletes the recording once its text is in review", async () => {
   expect(device.getOpenCount()).toBe(0);
 });
 
+test("still records just before the time limit", async () => {
+  const { store } = createStore();
+  await store.startRecording();
+
+  await jest.advanceTimersByTimeAsync(MAX_RECORDING_MS - 1);
+
+  expect(store.state$.peek().type).toBe("recording");
+});
+
 test("stops at the time limit and keeps the text", async () => {
   const { store } = createStore();
   await store.startRecording();
