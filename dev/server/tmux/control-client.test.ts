@@ -20,17 +20,27 @@ async function attachToScriptedTmux() {
   return { client: await attachment, lateFlags, print };
 }
 
+function formatOutput(ageMs: number, text = "flood ".repeat(400)) {
+  return `%extended-output %1 ${ageMs} : ${text}`;
+}
+
 test("reports output as late when tmux has a long backlog", async () => {
   const { lateFlags, print } = await attachToScriptedTmux();
-  print("%extended-output %1 100 : a", "%extended-output %1 500 : b");
+  print(formatOutput(100), formatOutput(500));
   expect(lateFlags).toEqual([false, true]);
 });
 
 test("reports a short backlog as late while a reply is queued behind it", async () => {
   const { client, lateFlags, print } = await attachToScriptedTmux();
   void client.run([["list-panes"]]);
-  print("%extended-output %1 0 : a", "%extended-output %1 100 : b");
+  print(formatOutput(0), formatOutput(100));
   expect(lateFlags).toEqual([false, true]);
+});
+
+test("does not report a delayed echo as late", async () => {
+  const { lateFlags, print } = await attachToScriptedTmux();
+  print(formatOutput(500, "a"));
+  expect(lateFlags).toEqual([false]);
 });
 
 test("answers the next request after an error cancels the rest of a command line", async () => {

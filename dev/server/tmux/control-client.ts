@@ -35,6 +35,8 @@ const PAUSE_AFTER_SECONDS = 10;
 const MAX_AGE_MS = 200;
 /** Replies are queued behind output, so this bounds the delay of Ctrl-C during a flood. */
 const MAX_AGE_BEFORE_REPLY_MS = 20;
+/** tmux sends a backlog in long lines. A short one is old only because the machine is busy. */
+const MIN_BACKLOG_BYTES = 512;
 
 /** Attaches a control-mode client that does not affect any window's size until it sets one. */
 export function attachControlClient(
@@ -84,7 +86,8 @@ export function attachControlClient(
       if (state === "closed") return;
       if (message.type === "output") {
         const maxAgeMs = requests.length > 0 ? MAX_AGE_BEFORE_REPLY_MS : MAX_AGE_MS;
-        return listener.onOutput(message.paneId, message.data, message.ageMs > maxAgeMs);
+        const isLate = message.ageMs > maxAgeMs && message.data.length >= MIN_BACKLOG_BYTES;
+        return listener.onOutput(message.paneId, message.data, isLate);
       }
       if (state === "attached") return listener.onNotification(message.name, message.fields);
       // A command that arrives before this notification runs without a session.
