@@ -65,6 +65,10 @@ export async function pressTab(name: string) {
   fireEvent.press(await screen.findByRole("tab", { name: new RegExp(`^${name}`) }));
 }
 
+export async function selectOption(name: string) {
+  fireEvent.press(await screen.findByRole("radio", { name: new RegExp(`^${name}`) }));
+}
+
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -2,25 +2,20 @@ import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 import { createTmuxBackend } from "../../dev/server/tmux/tmux-backend";
+import { addCleanup } from "./cleanup";
 import { startTmux } from "./tmux";
 import { attachPhone } from "./tmux-phone";
 import { waitUntil } from "./wait-until";
 
-const cleanups: (() => Promise<void>)[] = [];
-
-afterEach(async () => {
-  for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
-});
-
 export async function startTestTmux(options?: Parameters<typeof startTmux>[0]) {
   const tmux = await startTmux(options);
-  cleanups.push(tmux.close);
+  addCleanup(tmux.close);
   return tmux;
 }
 
 export async function startTestBackend(options: Parameters<typeof createTmuxBackend>[0]) {
   const backend = await createTmuxBackend(options);
-  cleanups.push(backend.close);
+  addCleanup(backend.close);
   return backend;
 }
 

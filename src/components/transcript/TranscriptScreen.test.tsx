@@ -1,17 +1,17 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
-import { DICTATED_TEXT } from "../fakes/fake-dictation";
-import { createFakePhone } from "../fakes/fake-phone";
+import { DICTATED_TEXT } from "../../../test/fakes/fake-dictation";
+import { createFakePhone } from "../../../test/fakes/fake-phone";
 import {
   addAgent,
   AGENT_ID,
   AGENT_TITLE,
   getDeliveredReplies,
   requestApproval,
-} from "../support/agent-session";
-import { addCleanup } from "../support/cleanup";
-import { fillField, pressButton, renderConnectedApp } from "../support/render-app";
+} from "../../../test/support/agent-session";
+import { addCleanup } from "../../../test/support/cleanup";
+import { fillField, pressButton, renderConnectedApp } from "../../../test/support/render-app";
 
 const SESSION_ROW_NAME = new RegExp(`^${AGENT_TITLE}, `);
 

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { addMinutes } from "date-fns/addMinutes";
 import { RefreshControl } from "react-native";
 
-import { pressTab, renderConnectedApp } from "../support/render-app";
+import { pressTab, renderConnectedApp } from "../../../test/support/render-app";
 
 afterEach(() => jest.restoreAllMocks());
 
