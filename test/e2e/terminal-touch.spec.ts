@@ -200,6 +200,21 @@ test("focuses the input on a tap", async ({ page, server }) => {
   await expect(page.getByLabel("Terminal input")).toBeFocused();
 });
 
+test("lets no touch become a tap gesture, which would focus the WebView", async ({
+  page,
+  server,
+}) => {
+  await openWithOutput(page, server, "ready", "ready");
+  const body = getTerminalFrame(page).locator("body");
+  await body.evaluate(() =>
+    addEventListener("touchstart", (event) => (window.isCancelled = event.defaultPrevented)),
+  );
+
+  await page.touchscreen.tap(BOTTOM.x, BOTTOM.y);
+
+  await expect.poll(() => body.evaluate(() => window.isCancelled)).toBe(true);
+});
+
 test("changes the font size with a pinch, up to 20", async ({ page, server }) => {
   const touchscreen = await openWithOutput(page, server, "ready", "ready");
 

@@ -36,6 +36,11 @@ export function bindInteractions(
     selectionDrag.start(range, { x: 0, y: 0 });
   }
 
+  function copySelection(): void {
+    postEvent({ type: "copyRequested", text: selection.getText() });
+    selection.clear();
+  }
+
   function scrollByPage(direction: -1 | 1): void {
     historyLoader.retry();
     viewport.scrollBy({ x: 0, y: direction * viewport.getSize().height });
@@ -68,13 +73,12 @@ export function bindInteractions(
   });
   getElement("page-up").addEventListener("click", () => scrollByPage(-1));
   getElement("page-down").addEventListener("click", () => scrollByPage(1));
-  getElement("copy").addEventListener("click", () => {
-    postEvent({ type: "copyRequested", text: selection.getText() });
-    selection.clear();
-  });
-  // The defaults take the focus from the app's text input, open the system's menu, and start an
-  // invisible fling, during which Chromium drops the click of the next tap.
-  for (const type of ["mousedown", "contextmenu", "touchmove"]) {
+  // A touch produces no click, because "touchstart" is cancelled below.
+  for (const type of ["click", "touchend"])
+    getElement("copy").addEventListener(type, copySelection);
+  // Both platforms focus the WebView for a tap or long press whose "touchstart" is not cancelled,
+  // which closes the keyboard. A mouse would take the focus too, or open the system's menu.
+  for (const type of ["touchstart", "mousedown", "contextmenu"]) {
     document.addEventListener(type, (event) => event.preventDefault(), { passive: false });
   }
 }
