@@ -28,8 +28,8 @@ export interface ServersStore {
   getActiveServer: () => ServerStore | undefined;
   /** `profile` is the profile being edited, if any. */
   testServer: (input: ProfileInput, profile?: Profile) => Promise<Health>;
-  /** Tests a changed address or token first, and saves nothing if it rejects. */
-  saveServer: (input: ProfileInput, profile?: Profile) => Promise<void>;
+  /** Tests a changed address or token first, and saves nothing if that fails or `signal` aborts. */
+  saveServer: (input: ProfileInput, profile?: Profile, signal?: AbortSignal) => Promise<void>;
   deleteServer: (profile: Profile) => Promise<void>;
   /** Reports a server just before it is deleted, while its data is still readable. */
   subscribeToDeletions: (listener: (server: ServerStore) => void) => Unsubscribe;
@@ -59,10 +59,11 @@ export function createServersStore({
     let wasConnected = false;
     server.status$.onChange(({ state, health, lastHeardAt }) => {
       const isConnected = state === "connected";
-      if (isConnected)
+      if (isConnected) {
         profiles.updateProfile(id, { lastConnectedAt: Date.now(), serverVersion: health?.version });
-      else if (wasConnected && lastHeardAt)
+      } else if (wasConnected && lastHeardAt) {
         profiles.updateProfile(id, { lastConnectedAt: lastHeardAt });
+      }
       wasConnected = isConnected;
     });
     return server;
@@ -83,7 +84,11 @@ export function createServersStore({
     return testConnection(createServerApi(baseUrl, getToken));
   }
 
-  async function saveServer(input: ProfileInput, previous?: Profile): Promise<void> {
+  async function saveServer(
+    input: ProfileInput,
+    previous?: Profile,
+    signal?: AbortSignal,
+  ): Promise<void> {
     const { name, baseUrl, token } = input;
     if (previous?.baseUrl === baseUrl && token === "") {
       profiles.updateProfile(previous.id, { name });
@@ -91,6 +96,7 @@ export function createServersStore({
     }
 
     await testServer(input, previous);
+    if (signal?.aborted) return;
     const id = previous?.id ?? createUuid();
     const profile = { id, name, baseUrl, keychainKey: `token.${id}` };
     if (token !== "") await keychain.setToken(profile.keychainKey, token).catch(throwKeychainError);

@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { createDeferred } from "../../../test/support/deferred";
 import {
   fillField,
   fillServerForm,
@@ -33,6 +34,29 @@ test("shows a validation error beside its field and sends no request", async () 
 
   expect(await screen.findByRole("alert")).toHaveTextContent(/https:\/\//);
   expect(phone.requestedUrls).toEqual([]);
+});
+
+test("rejects the address of another profile", async () => {
+  const { server } = await renderConnectedApp();
+  await pressTab("Servers");
+  await pressButton("Add server");
+  await fillServerForm({ name: "copy", url: `${server.url}/`, token: server.token });
+
+  await pressButton("Save");
+
+  expect(await screen.findByText("“workstation” already uses this address.")).toBeOnTheScreen();
+});
+
+test("clears a test result when a token is pasted", async () => {
+  const { phone } = await renderNewServerForm();
+  await fillServerForm(await startServerForTest());
+  await pressButton("Test connection");
+  await screen.findByText("Connection works");
+  await phone.adapters.clipboard.setText("another-token");
+
+  await pressButton("Paste");
+
+  await waitFor(() => expect(screen.queryByText("Connection works")).not.toBeOnTheScreen());
 });
 
 test("keeps the form when the server is unreachable", async () => {
@@ -111,4 +135,65 @@ test("closes to Welcome after the demo was exited from the editor", async () => 
   await pressButton("Close");
 
   expect(await screen.findByRole("button", { name: "Explore a demo" })).toBeOnTheScreen();
+});
+
+describe("while Save tests the connection", () => {
+  /** Holds every health request until the returned function has let the saves finish. */
+  function suspendSaves({ server, stores }) {
+    const { promise, resolve } = createDeferred();
+    const { getHealth } = server.api;
+    jest.spyOn(server.api, "getHealth").mockImplementation(() => promise.then(getHealth));
+    const saveServer = jest.spyOn(stores.servers, "saveServer");
+    return async () => {
+      await waitFor(() => expect(saveServer).toHaveBeenCalled());
+      resolve();
+      await act(() => Promise.all(saveServer.mock.results.map(({ value }) => value)));
+    };
+  }
+
+  async function renderFilledForm() {
+    const server = await startServerForTest();
+    const app = await renderNewServerForm();
+    await fillServerForm(server);
+    return { ...app, finishSaves: suspendSaves({ ...app, server }) };
+  }
+
+  test("a second tap saves no second profile", async () => {
+    const { stores, finishSaves } = await renderFilledForm();
+    const button = screen.getByRole("button", { name: "Save" });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await finishSaves();
+
+    expect(stores.profiles.profiles$.peek()).toHaveLength(1);
+  });
+
+  test("Discard saves nothing", async () => {
+    const { stores, finishSaves } = await renderFilledForm();
+    await pressButton("Save");
+
+    await pressButton("Close");
+    await pressButton("Discard");
+    await screen.findByRole("button", { name: "Explore a demo" });
+    await finishSaves();
+
+    expect(stores.profiles.profiles$.peek()).toEqual([]);
+  });
+
+  test("Delete leaves no token in the keychain", async () => {
+    const app = await renderConnectedApp();
+    const finishSaves = suspendSaves(app);
+    await pressTab("Servers");
+    await pressButton("Edit workstation");
+    await fillField("Access token", app.server.token);
+    await pressButton("Save");
+
+    await pressButton("Delete server");
+    await pressButton("Delete");
+    await screen.findByRole("button", { name: "Explore a demo" });
+    await finishSaves();
+
+    expect(app.phone.tokens.size).toBe(0);
+  });
 });

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { Platform } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
-import { useAdapters } from "@/hooks/use-stores";
+import { useStores } from "@/hooks/use-stores";
 import { describeError } from "@/lib/client/error-description";
 import { hasErrorCode } from "@/lib/protocol/api-error";
 import { KeychainError } from "@/state/servers-store";
@@ -17,7 +17,7 @@ const KEYCHAIN_ERROR_DESCRIPTION = {
 };
 
 export function ServerFormResult({ state }: { state: ServerFormState }): ReactNode {
-  const { links } = useAdapters();
+  const { adapters, toasts } = useStores();
 
   if (state.type === "passed") {
     return (
@@ -37,7 +37,10 @@ export function ServerFormResult({ state }: { state: ServerFormState }): ReactNo
   if (Platform.OS === "ios" && hasErrorCode(state.error, "network")) {
     return (
       <Banner
-        action={{ label: "Settings", onPress: links.openSystemSettings }}
+        action={{
+          label: "Settings",
+          onPress: () => adapters.links.openSystemSettings().catch(toasts.showError),
+        }}
         detail={`${detail} For a server on your Wi-Fi, allow Local Network access.`}
         icon={CircleX}
         title={title}

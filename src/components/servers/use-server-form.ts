@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useSelector } from "@legendapp/state/react";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useForm, useFormState, type UseFormReturn } from "react-hook-form";
 import { Keyboard } from "react-native";
 
@@ -34,29 +34,39 @@ export function useServerForm(profile: Profile | undefined): ServerFormModel {
     resolver: zodResolver(createProfileInputSchema({ otherProfiles, isTokenRequired })),
   });
   const { isDirty } = useFormState({ control: form.control });
+  const actionControllerRef = useRef<AbortController>(undefined);
+
+  useEffect(() => () => actionControllerRef.current?.abort(), []);
 
   // A result describes the values that were tested, so an edit clears it.
   useEffect(
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ type }) => {
-          if (type === "change")
-            setState((current) =>
-              "error" in current || "version" in current ? { type: "editing" } : current,
-            );
+        callback: ({ name }) => {
+          if (!name) return;
+          setState((current) =>
+            "error" in current || "version" in current ? { type: "editing" } : current,
+          );
         },
       }),
     [form],
   );
 
+  /** A connection test can take seconds. A later action, or leaving the form, cancels its effect. */
   async function runAction(
     pendingState: ServerFormState,
-    action: () => Promise<ServerFormState>,
+    action: (signal: AbortSignal) => Promise<ServerFormState>,
   ): Promise<void> {
+    const controller = new AbortController();
+    actionControllerRef.current?.abort();
+    actionControllerRef.current = controller;
     Keyboard.dismiss();
     setState(pendingState);
-    setState(await action().catch((error: unknown) => ({ type: "failed", error }) as const));
+    const result = await action(controller.signal).catch(
+      (error: unknown) => ({ type: "failed", error }) as const,
+    );
+    if (!controller.signal.aborted) setState(result);
   }
 
   return {
@@ -64,18 +74,20 @@ export function useServerForm(profile: Profile | undefined): ServerFormModel {
     state,
     isDirty,
     isTokenRequired,
-    testServer: form.handleSubmit((input) =>
-      runAction({ type: "testing" }, async () => {
-        const { version } = await servers.testServer(input, profile);
-        return { type: "passed", version };
-      }),
-    ),
-    saveServer: form.handleSubmit((input) =>
-      runAction({ type: "saving" }, async () => {
-        await servers.saveServer(input, profile);
-        return { type: "saved" };
-      }),
-    ),
+    testServer: () =>
+      form.handleSubmit((input) =>
+        runAction({ type: "testing" }, async () => {
+          const { version } = await servers.testServer(input, profile);
+          return { type: "passed", version };
+        }),
+      )(),
+    saveServer: () =>
+      form.handleSubmit((input) =>
+        runAction({ type: "saving" }, async (signal) => {
+          await servers.saveServer(input, profile, signal);
+          return { type: "saved" };
+        }),
+      )(),
     deleteServer: () =>
       runAction({ type: "deleting" }, async () => {
         if (profile) await servers.deleteServer(profile);

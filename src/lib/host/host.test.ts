@@ -1,4 +1,5 @@
-import { createDeferred, createFakeBackendHost } from "../../../test/fakes/fake-backend";
+import { createFakeBackendHost } from "../../../test/fakes/fake-backend";
+import { createDeferred } from "../../../test/support/deferred";
 
 const APPROVAL = { id: "approval", question: "Run?", options: [{ id: "allow", label: "Allow" }] };
 const ANSWER = { inputRequestId: "approval", optionId: "allow" };

@@ -1,6 +1,7 @@
 import type { TerminalAttachRequest, TerminalFrame } from "@/lib/protocol/terminal";
 
-import { createDeferred, createFakeBackendHost } from "../../../test/fakes/fake-backend";
+import { createFakeBackendHost } from "../../../test/fakes/fake-backend";
+import { createDeferred } from "../../../test/support/deferred";
 import { MAX_RESUMABLE_BYTES } from "./output-log";
 import {
   MAX_IDLE_TERMINAL_COUNT,
