@@ -15,7 +15,8 @@ export function manageActiveConnection(
   // A launch for the periodic task never reaches the foreground, and must not open a socket.
   const hasBeenForeground$ = createValue(lifecycle.isForeground());
   let connection: Connection | undefined;
-  let isNetworkAvailable = true;
+  /** Undefined until the first report, which a connection must not take for a change of network. */
+  let isNetworkAvailable: boolean | undefined;
 
   const subscriptions = [
     observe(
@@ -25,7 +26,7 @@ export function manageActiveConnection(
         const previousConnection = connection;
         connection = nextConnection;
         previousConnection?.stop();
-        connection?.setNetworkAvailable(isNetworkAvailable);
+        if (isNetworkAvailable !== undefined) connection?.setNetworkAvailable(isNetworkAvailable);
         connection?.start();
       },
     ),

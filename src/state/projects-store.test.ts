@@ -101,6 +101,19 @@ test("keeps the cached list when a refresh fails", async () => {
   expect(server.projects.error$.peek()).toMatchObject({ code: "serverError" });
 });
 
+test("drops the error of an offline refresh as soon as it reconnects", async () => {
+  const { api, server } = await createFixture();
+  server.connection.stop();
+  api.getProjects = () => Promise.reject(new ApiError("network", "offline"));
+  await server.projects.refresh();
+  api.getProjects = () => new Promise(() => {});
+
+  server.connection.start();
+  await when(() => server.status$.get().state === "connected");
+
+  expect(server.projects.error$.peek()).toBeUndefined();
+});
+
 test("retries a failed refresh after 1, 2, 4, 8 and 30 seconds", async () => {
   const { api, server } = await createFixture();
   jest.useFakeTimers({ now: 0 });

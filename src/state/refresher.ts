@@ -45,7 +45,10 @@ export function createRefresher(
     const wasConnected = isConnected;
     isConnected = connection.getStatus().state === "connected";
     if (!isConnected) clearTimeout(retryTimer);
-    else if (!wasConnected) void refresh();
+    if (!isConnected || wasConnected) return;
+    // A failure from before this connection would be shown as a failure of the connected server.
+    error$.set(undefined);
+    void refresh();
   });
 
   return {
