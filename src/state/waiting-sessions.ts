@@ -1,5 +1,6 @@
 import { observe } from "@legendapp/state";
 
+import type { SessionReference } from "@/adapters/notifier";
 import type { Session } from "@/lib/protocol/records";
 
 import type { ServersStore } from "./servers-store";
@@ -22,6 +23,17 @@ export function observeWaitingSessions(servers: ServersStore): ReadonlyValue<Wai
     if (!isUnchanged) waitingSessions$.set(next);
   });
   return waitingSessions$;
+}
+
+/** Cycles through `waitingSessions`, so that a question that is left open hides no later one. */
+export function findNextWaitingSession(
+  waitingSessions: WaitingSession[],
+  current: SessionReference,
+): WaitingSession | undefined {
+  const index = waitingSessions.findIndex(
+    ({ profileId, session }) => profileId === current.profileId && session.id === current.sessionId,
+  );
+  return waitingSessions[index + 1] ?? (index > 0 ? waitingSessions[0] : undefined);
 }
 
 function getWaitingSessions(servers: ServersStore): WaitingSession[] {

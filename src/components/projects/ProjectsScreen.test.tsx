@@ -145,6 +145,28 @@ describe("the session menu", () => {
     await waitFor(() => expect(screen.queryByText("dev server")).not.toBeOnTheScreen());
   });
 
+  test("disables Rename and End session while offline", async () => {
+    const { phone } = await renderConnectedApp();
+    await openSessionMenu("dev server");
+
+    phone.setNetworkAvailable(false);
+
+    await waitFor(async () => expect(await findButton("Rename")).toBeDisabled());
+    expect(await findButton("End session")).toBeDisabled();
+  });
+
+  test("goes from the second waiting session to the third", async () => {
+    const { server } = await renderConnectedApp();
+    server.updateSession("postgres-17", { status: "needsInput" });
+    server.updateSession("router-upgrade", { status: "needsInput" });
+    await screen.findByRole("tab", { name: "Projects, 3 waiting" });
+    await openSessionMenu("Migrate to Postgres 17");
+
+    await pressButton("Next that needs you");
+
+    expect(await screen.findByRole("heading", { name: "Upgrade the router" })).toBeOnTheScreen();
+  });
+
   test("opens the next session that needs input", async () => {
     await renderConnectedApp();
     await openSessionMenu("dev server");

@@ -13,6 +13,7 @@ import { useOpenSession } from "@/hooks/use-open-session";
 import { useIsConnected, useServer } from "@/hooks/use-server";
 import { useStores } from "@/hooks/use-stores";
 import type { Session } from "@/lib/protocol/records";
+import { findNextWaitingSession } from "@/state/waiting-sessions";
 
 import { EndSessionSheet } from "./EndSessionSheet";
 import { MuteMenuItem } from "./MuteMenuItem";
@@ -30,9 +31,7 @@ export function SessionMenu({ session, onClose }: SessionMenuProps): ReactNode {
   const isConnected = useIsConnected();
   const openSession = useOpenSession();
   const next = useSelector(() =>
-    waitingSessions$
-      .get()
-      .find((waiting) => waiting.profileId !== profileId || waiting.session.id !== session.id),
+    findNextWaitingSession(waitingSessions$.get(), { profileId, sessionId: session.id }),
   );
 
   if (step === "rename") return <RenameSessionSheet onClose={onClose} session={session} />;

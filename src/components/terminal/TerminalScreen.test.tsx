@@ -7,7 +7,10 @@ import { DICTATED_TEXT } from "../../../test/fakes/fake-dictation";
 import { pressButton } from "../../../test/support/render-app";
 import { renderTerminal, SESSION_ID, typeText } from "../../../test/support/terminal-screen";
 
-jest.mock("expo-haptics");
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  selectionAsync: jest.fn(async () => {}),
+}));
 
 const getKey = (name: string) => screen.getByRole("button", { name });
 
@@ -206,6 +209,17 @@ describe("without a connection", () => {
     await pressButton("Back");
 
     expect(await screen.findByText("Leave without sending?")).toBeOnTheScreen();
+  });
+
+  test("closes the question about unsent keys once they are sent", async () => {
+    const { phone } = await renderOfflineTerminal();
+    typeText("ls");
+    await pressButton("Back");
+    await screen.findByText("Leave without sending?");
+
+    act(() => phone.setNetworkAvailable(true));
+
+    await waitFor(() => expect(screen.queryByText("Leave without sending?")).not.toBeOnTheScreen());
   });
 
   test("offers Retry when the server has gone", async () => {

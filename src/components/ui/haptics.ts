@@ -1,9 +1,9 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from "expo-haptics";
 
 export function playSelectionHaptic(): void {
-  void selectionAsync();
+  selectionAsync().catch(console.warn);
 }
 
 export function playConfirmationHaptic(): void {
-  void notificationAsync(NotificationFeedbackType.Success);
+  notificationAsync(NotificationFeedbackType.Success).catch(console.warn);
 }

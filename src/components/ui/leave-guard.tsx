@@ -18,6 +18,8 @@ export function LeaveGuard({ isEnabled, title, detail, onDiscard }: LeaveGuardPr
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
   usePreventRemove(isEnabled, ({ data }) => setPendingAction(data.action));
 
+  // Closes the sheet if nothing is left to discard, for example after queued keys are sent.
+  if (pendingAction && !isEnabled) setPendingAction(undefined);
   if (!pendingAction) return null;
   return (
     <ConfirmationSheet
