@@ -14,14 +14,14 @@ const MAX_IMAGE_BYTES = 500_000;
 const STYLE = `
   body { margin: 0; }
   main { display: flex; gap: 24px; width: max-content; }
-  div { position: relative; border: 6px solid ${colors.selected}; border-radius: 52px; overflow: hidden; }
+  div { position: relative; background: ${colors.selected}; border: 6px solid ${colors.selected}; border-radius: 52px; overflow: hidden; }
   img { display: block; width: ${DEVICES.phone.viewport.width}px; }
   div::before, div::after { content: ""; position: absolute; left: 50%; translate: -50%; border-radius: 20px; }
   div::before { top: 11px; width: 112px; height: 30px; background: ${colors.backdrop}; }
   div::after { bottom: 8px; width: 134px; height: 5px; background: ${colors.text}; }
 `;
 
-test.use({ isMobile: false, viewport: { width: 1800, height: 900 } });
+test.use({ deviceScaleFactor: 1.5, isMobile: false, viewport: { width: 1800, height: 900 } });
 
 test("composes the README's picture", async ({ page }) => {
   const phones = SCENE_NAMES.map((sceneName) => {

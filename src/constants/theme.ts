@@ -100,6 +100,8 @@ export const sizes = {
   maxContentWidth: 800,
 } as const;
 
+export const shadows = { floating: "0 4px 16px rgba(0, 0, 0, 0.5)" } as const;
+
 export const durations = { pressMs: 120, transitionMs: 220 } as const;
 
 /** Returns a `#RRGGBB` colour at `opacity`, which is between 0 and 1. */

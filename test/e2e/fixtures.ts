@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page } from "@playwright/test";
+import { test as baseTest, expect, type Page, type Route } from "@playwright/test";
 
 import { startTestServer, type TestServer } from "../support/test-server";
 import { startPreviewServer } from "./preview-server";
@@ -87,6 +87,18 @@ export async function openSession(page: Page, title: string) {
 
 export function getTerminalRows(page: Page) {
   return page.frameLocator('iframe[title="Terminal"]').getByRole("listitem");
+}
+
+/** Delays the matching requests until the returned function is called, then passes them to `respond`. */
+export async function holdRequests(
+  page: Page,
+  urlPattern: string | RegExp,
+  respond = (route: Route) => route.continue(),
+) {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(urlPattern, (route) => released.then(() => respond(route)));
+  return release;
 }
 
 /** Gives the page an iPhone's status bar and home indicator insets, for screenshots. */

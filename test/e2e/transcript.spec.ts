@@ -7,7 +7,7 @@ import {
   createMessageTexts,
   requestApproval,
 } from "../support/agent-session";
-import { expect, getButton, launchWithServer } from "./fixtures";
+import { expect, getButton, holdRequests, launchWithServer } from "./fixtures";
 import { getMessage, readClipboard, test } from "./transcript-fixtures";
 
 const LARGE_OUTPUT = Array.from(
@@ -35,14 +35,6 @@ async function scrollBackTo(page: Page, index: number) {
     await expect(getMessage(page, index)).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0] });
   await getMessage(page, index).click({ trial: true });
-}
-
-/** Delays the matching requests until the returned function is called. */
-async function holdRequests(page: Page, urlPattern: RegExp) {
-  let release = () => {};
-  const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route(urlPattern, (route) => released.then(() => route.continue()));
-  return release;
 }
 
 async function getTop(page: Page, index: number) {

@@ -68,7 +68,7 @@ export function ProjectsScreen(): ReactNode {
           {groups ? (
             <EmptyState
               action={{ label: "Refresh", onPress: projects.refresh }}
-              detail="Start a session on it, and its project appears here."
+              detail="Start a session on it to see it here."
               icon={FolderOpen}
               title="No projects on this server yet."
             />

@@ -90,7 +90,7 @@ function describeStatus({ state, error }: ConnectionStatus, profile: Profile, no
   const lastConnected = timeAgo
     ? `Last connected ${timeAgo === "now" ? "just now" : timeAgo}`
     : "Not connected yet";
-  if (error) return `${describeError(error).title}. ${lastConnected}`;
+  if (error) return `${describeError(error).title}\n${lastConnected}`;
   return state === "disconnected" ? lastConnected : label;
 }
 

@@ -52,6 +52,7 @@ export function Key({
     <Touchable
       aria-label={label}
       delayLongPress={REPEAT_DELAY_MS}
+      feedback="fill"
       onLongPress={isRepeating ? startRepeating : undefined}
       onPress={handlePress}
       onPressOut={() => setIsHeld(false)}
@@ -63,6 +64,7 @@ export function Key({
           <Text
             adjustsFontSizeToFit
             color={color}
+            maxFontSizeMultiplier={1.2}
             numberOfLines={1}
             selectable={false}
             variant={face.length > 3 && variant === "secondary" ? "metadata" : "code"}
@@ -79,7 +81,7 @@ export function Key({
 }
 
 const styles = StyleSheet.create({
-  target: { flex: 1, padding: spacing.xxs },
+  target: { flex: 1, padding: spacing.xxs, borderRadius: radius.sm + spacing.xxs },
   cap: {
     height: sizes.touchTarget,
     alignItems: "center",

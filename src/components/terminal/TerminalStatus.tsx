@@ -4,6 +4,7 @@ import Power from "lucide-react-native/icons/power";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -12,6 +13,7 @@ import { RowCard } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
+import { FADE_IN, FADE_OUT } from "@/components/ui/transitions";
 import { colors, sizes, spacing } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useNow } from "@/hooks/use-now";
@@ -31,7 +33,7 @@ export function TerminalStatus({ terminal }: { terminal: TerminalStore }): React
   if (state === "attaching") return <ConnectingCard />;
   if (state !== "reconnecting" || (isTokenRejected && queuedKeyCount === 0)) return null;
   return (
-    <RowCard style={styles.card}>
+    <FloatingCard>
       {!isTokenRejected && <ReconnectingRow />}
       {queuedKeyCount > 0 && (
         <StatusRow
@@ -41,7 +43,7 @@ export function TerminalStatus({ terminal }: { terminal: TerminalStore }): React
           <Button label="Discard" onPress={terminal.discardQueuedInput} variant="plainDanger" />
         </StatusRow>
       )}
-    </RowCard>
+    </FloatingCard>
   );
 }
 
@@ -54,13 +56,21 @@ function ConnectingCard(): ReactNode {
 
   if (!isVisible) return null;
   return (
-    <RowCard style={styles.card}>
+    <FloatingCard>
       <StatusRow
         detail="You can start typing."
         icon={<Spinner color="textSecondary" />}
         title="Connecting…"
       />
-    </RowCard>
+    </FloatingCard>
+  );
+}
+
+function FloatingCard({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Animated.View entering={FADE_IN} exiting={FADE_OUT} style={styles.card}>
+      <RowCard>{children}</RowCard>
+    </Animated.View>
   );
 }
 

@@ -2,11 +2,13 @@ import { useSelector } from "@legendapp/state/react";
 import ArrowDownToLine from "lucide-react-native/icons/arrow-down-to-line";
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
 import { type LayoutChangeEvent, View } from "react-native";
+import Animated from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 
 import { playSelectionHaptic } from "@/components/ui/haptics";
 import { IconButton } from "@/components/ui/icon-button";
 import { LinkSheet } from "@/components/ui/link-sheet";
+import { FADE_IN, FADE_OUT } from "@/components/ui/transitions";
 import { applyOpacity, colors, spacing } from "@/constants/theme";
 import { useCopyText } from "@/hooks/use-copy-text";
 import { useStores } from "@/hooks/use-stores";
@@ -67,18 +69,25 @@ export function TerminalView({ terminal, onTap, children }: TerminalViewProps): 
         onTerminate={reload}
         ref={setWebView}
       />
-      {isFrozen && <View style={styles.dimmer} testID="terminal-dimmer" />}
+      {isFrozen && (
+        <Animated.View
+          entering={FADE_IN}
+          exiting={FADE_OUT}
+          style={styles.dimmer}
+          testID="terminal-dimmer"
+        />
+      )}
       <HistoryNotice status={historyStatus} />
       <View style={[styles.footer, isFrozen && styles.fullWidth]}>
         {isScrolled && (
-          <View style={styles.scrollButton}>
+          <Animated.View entering={FADE_IN} exiting={FADE_OUT} style={styles.scrollButton}>
             <IconButton
               icon={ArrowDownToLine}
               label="Scroll to bottom"
               onPress={() => page.sendCommand({ type: "scrollToBottom" })}
               variant="primary"
             />
-          </View>
+          </Animated.View>
         )}
         {children}
       </View>

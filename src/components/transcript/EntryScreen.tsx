@@ -37,8 +37,8 @@ export function EntryScreen(): ReactNode {
     <Screen isFullWidth>
       <Header
         leading={<BackButton />}
-        subtitle={tool?.summary}
-        title={tool?.verb ?? "Message"}
+        subtitle={tool && `${tool.verb} ${tool.summary}`}
+        title={tool ? "Tool output" : "Message"}
         trailing={
           entry && <IconButton icon={Copy} label="Copy all" onPress={() => copyText(entry.text)} />
         }
@@ -69,6 +69,7 @@ function EntryText({ entry }: { entry: WindowEntry }): ReactNode {
       recycleItems
       renderItem={({ item }) => <CodeLines isDiff={isDiff} text={item} />}
       style={LIST_STYLE}
+      tabIndex={0}
     />
   );
 }

@@ -15,7 +15,8 @@ import { getFirstChunk } from "@/lib/transcript/text-chunks";
 import { SHORT_PREVIEW_LIMITS } from "./Message";
 import { MessageBubble } from "./MessageBubble";
 
-const LABEL_BY_STATE = { sending: "Sending…", sent: "Sent", failed: "Not sent" };
+/** A failed reply may have arrived if only the response was lost, so its label does not say "Not sent". */
+const LABEL_BY_STATE = { sending: "Sending…", sent: "Sent", failed: "Not confirmed" };
 
 export function PendingReplyMessage({ reply }: { reply: PendingReply }): ReactNode {
   const preview = getFirstChunk(reply.text, SHORT_PREVIEW_LIMITS);
@@ -41,7 +42,7 @@ function FailureActions({
   const { replies } = useServer().transcripts;
   const isConnected = useIsConnected();
   const session = useSession(sessionId);
-  useAnnouncement(`Reply not sent. ${failure}`);
+  useAnnouncement(`Reply not confirmed. ${failure}`);
   return (
     <View style={styles.actions}>
       <Icon color="danger" size={14} source={CircleX} />

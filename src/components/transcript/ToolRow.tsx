@@ -1,12 +1,12 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import Animated from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 
-import { Icon } from "@/components/ui/icon";
+import { Chevron } from "@/components/ui/chevron";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { FADE_IN } from "@/components/ui/transitions";
 import { colors, fonts, radius, sizes, spacing } from "@/constants/theme";
 import type { WindowEntry } from "@/lib/transcript/entry-window";
 import { getFirstChunk, type ChunkLimits } from "@/lib/transcript/text-chunks";
@@ -61,7 +61,7 @@ export function ToolRow({ entry, isFirst, isLast, isExpanded, onToggle }: ToolRo
               <Text color="danger" variant="metadata">{`−${counts.removedCount}`}</Text>
             </>
           )}
-          <Icon color="textSecondary" size={14} source={isExpanded ? ChevronDown : ChevronRight} />
+          <Chevron isExpanded={isExpanded} key={entry.id} size={14} />
         </Touchable>
         {isExpanded && <ToolOutput entry={entry} isDiff={isDiff} key={entry.id} />}
       </View>
@@ -73,11 +73,11 @@ function ToolOutput({ entry, isDiff }: { entry: WindowEntry; isDiff: boolean }):
   const preview = getFirstChunk(entry.text, PREVIEW_LIMITS);
   const noun = isDiff ? "diff" : "output";
   return (
-    <View style={styles.output}>
+    <Animated.View entering={FADE_IN} style={styles.output}>
       <CopyBar caption={noun} label={`Copy ${noun}`} text={entry.text} />
       <ScrollingCodeLines isDiff={isDiff} text={preview || "(no output)"} />
       <EntryOverflow entry={entry} isClipped={preview.length < entry.text.length} />
-    </View>
+    </Animated.View>
   );
 }
 

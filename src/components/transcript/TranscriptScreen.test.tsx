@@ -175,7 +175,7 @@ describe("replies", () => {
     const { interceptors, server } = await renderTranscript();
     interceptors.set("replies", () => Promise.reject(new TypeError("connection reset")));
     await sendReply("Run the tests");
-    await screen.findByText("You · Not sent");
+    await screen.findByText("You · Not confirmed");
     interceptors.clear();
 
     await pressButton("Retry");
@@ -193,7 +193,7 @@ describe("replies", () => {
       throw new TypeError("connection reset");
     });
     await sendReply("Run the tests");
-    await screen.findByText("You · Not sent");
+    await screen.findByText("You · Not confirmed");
 
     phone.setNetworkAvailable(true);
 

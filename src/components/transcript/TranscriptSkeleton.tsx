@@ -2,16 +2,19 @@ import type { ReactNode } from "react";
 import { View, type DimensionValue } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { Skeleton } from "@/components/ui/skeleton";
 import { colors, radius, spacing } from "@/constants/theme";
 
 export function TranscriptSkeleton(): ReactNode {
   return (
-    <View accessible aria-label="Loading" role="progressbar" style={styles.list}>
-      <View style={[styles.bubble("64%", 62), styles.user]} />
-      <View style={styles.bubble("100%", 120)} />
-      <View style={[styles.bubble("44%", 42), styles.user]} />
-      <View style={styles.bubble("100%", 84)} />
-    </View>
+    <Skeleton>
+      <View style={styles.list}>
+        <View style={[styles.bubble("64%", 62), styles.user]} />
+        <View style={styles.bubble("100%", 120)} />
+        <View style={[styles.bubble("44%", 42), styles.user]} />
+        <View style={styles.bubble("100%", 84)} />
+      </View>
+    </Skeleton>
   );
 }
 
@@ -20,15 +23,13 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: "flex-end",
     gap: spacing.xl,
-    paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xs,
-    overflow: "hidden",
   },
   bubble: (width: DimensionValue, height: number) => ({
     width,
     height,
     borderRadius: radius.lg,
-    backgroundColor: colors.surfaceLow,
+    backgroundColor: colors.surface,
   }),
-  user: { alignSelf: "flex-end", backgroundColor: colors.surface },
+  user: { alignSelf: "flex-end", backgroundColor: colors.selected },
 });

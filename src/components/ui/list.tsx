@@ -41,6 +41,7 @@ export function List<Item>({ onRefresh, ...props }: ListProps<Item>): ReactNode 
         )
       }
       style={LIST_STYLE}
+      tabIndex={0}
       {...LIST_KEYBOARD_PROPS}
       {...props}
     />

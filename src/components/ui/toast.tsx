@@ -5,7 +5,7 @@ import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
-import { applyOpacity, colors, durations, radius, sizes, spacing } from "@/constants/theme";
+import { colors, durations, radius, shadows, sizes, spacing } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useStores } from "@/hooks/use-stores";
 
@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radius.lg,
     backgroundColor: colors.text,
-    boxShadow: `0 4px 16px ${applyOpacity(colors.backdrop, 0.5)}`,
+    boxShadow: shadows.floating,
   },
 });

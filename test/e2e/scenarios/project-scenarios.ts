@@ -1,11 +1,12 @@
 import { expect, getButton, getSessionRow, getTab, launchWithServer } from "../fixtures";
-import { getLoadingIndicator, holdRequests, type Scenario } from "./scenario";
+import { getLoadingIndicator, holdFailingRequests, type Scenario } from "./scenario";
 
 export const PROJECT_SCENARIOS: Scenario[] = [
   {
     title: "tabs",
     isMain: true,
     async run({ page, server, captureScene }) {
+      server.removeProject("dotfiles");
       server.updateSession("router-upgrade", {
         status: "needsInput",
         statusChangedAt: new Date(Date.now() - 60_000).toISOString(),
@@ -63,12 +64,18 @@ export const PROJECT_SCENARIOS: Scenario[] = [
       await getButton(page, "New session in blog").click();
       await page.getByRole("radio", { name: "Codex" }).click();
       await captureScene("new-session-no-account", /has no account on this server/);
+      await page.getByLabel("First prompt (optional)").fill("Draft a post about the release.");
+      await getButton(page, "Open a plain terminal instead").click();
+      await captureScene("new-session-discard-prompt-sheet", "Discard the first prompt?");
+      await page.route(`${server.url}/sessions`, (route) => route.fulfill({ status: 500 }));
+      await getButton(page, "Open terminal").click();
+      await captureScene("new-session-failed", "The server had a problem");
     },
   },
   {
     title: "first load of the projects",
     async run({ page, server, captureScene }) {
-      const failRequests = await holdRequests(page, `${server.url}/projects`);
+      const failRequests = await holdFailingRequests(page, `${server.url}/projects`);
       await launchWithServer(page, server);
       await captureScene("projects-loading", getLoadingIndicator(page));
       failRequests();
@@ -80,7 +87,7 @@ export const PROJECT_SCENARIOS: Scenario[] = [
   {
     title: "first load of the accounts",
     async run({ page, server, captureScene }) {
-      const failRequests = await holdRequests(page, `${server.url}/accounts`);
+      const failRequests = await holdFailingRequests(page, `${server.url}/accounts`);
       await launchWithServer(page, server);
       await getTab(page, "Usage").click();
       await captureScene("usage-loading", getLoadingIndicator(page));

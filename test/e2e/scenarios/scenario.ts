@@ -3,7 +3,7 @@ import type { Locator, Page } from "@playwright/test";
 import type { DemoServerOptions } from "@/lib/demo/demo-server";
 
 import type { TestServer } from "../../support/test-server";
-import { expect, test } from "../fixtures";
+import { expect, holdRequests, test } from "../fixtures";
 
 interface ScenarioContext {
   page: Page;
@@ -21,7 +21,7 @@ export interface Scenario {
   run(context: ScenarioContext): Promise<void>;
 }
 
-export type SceneInspector = (page: Page, sceneName: string) => Promise<void>;
+type SceneInspector = (page: Page, sceneName: string) => Promise<void>;
 
 /** Declares one test per scenario, which calls `inspectScene` for each of its scenes. */
 export function declareScenarioTests(scenarios: Scenario[], inspectScene: SceneInspector) {
@@ -46,7 +46,7 @@ export function declareScenarioTests(scenarios: Scenario[], inspectScene: SceneI
 }
 
 /** Resolves once no button has moved between two samples, so that sheets and lists are at rest. */
-export async function waitForStableLayout(page: Page) {
+async function waitForStableLayout(page: Page) {
   let previousLayout = "";
   async function isLayoutStable() {
     const layout = await page.evaluate(async () => {
@@ -61,15 +61,9 @@ export async function waitForStableLayout(page: Page) {
   await expect.poll(isLayoutStable, { intervals: [100] }).toBe(true);
 }
 
-/** Holds the requests that match `urlPattern`. The result answers them, and later ones, with 500. */
-export async function holdRequests(page: Page, urlPattern: string) {
-  let failRequests = () => {};
-  const failure = new Promise<void>((resolve) => (failRequests = resolve));
-  await page.route(urlPattern, async (route) => {
-    await failure;
-    await route.fulfill({ status: 500 });
-  });
-  return failRequests;
+/** Delays the matching requests. After the returned function is called, they fail with HTTP 500. */
+export function holdFailingRequests(page: Page, urlPattern: string) {
+  return holdRequests(page, urlPattern, (route) => route.fulfill({ status: 500 }));
 }
 
 export function getLoadingIndicator(page: Page) {

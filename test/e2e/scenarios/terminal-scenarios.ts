@@ -34,6 +34,11 @@ export const TERMINAL_SCENARIOS: Scenario[] = [
       await copyButton.waitFor();
       await touchscreen.release();
       await captureScene("terminal-selection", copyButton);
+      await page.touchscreen.tap(300, 600);
+      server.writeOutput("dev-server", "\r\nGET /health 200 3 ms".repeat(80));
+      await getTerminalRows(page).getByText("GET /health").first().waitFor();
+      await touchscreen.drag({ x: 300, y: 200 }, { x: 300, y: 500 });
+      await captureScene("terminal-scrolled", getButton(page, "Scroll to bottom"));
       await page.context().setOffline(true);
       await page.getByText("Waiting for a network.").waitFor();
       await typeText(page, "ls");

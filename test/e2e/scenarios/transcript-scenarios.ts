@@ -1,5 +1,5 @@
 import { expect, getButton, launchWithServer, openSession } from "../fixtures";
-import { getLoadingIndicator, holdRequests, type Scenario } from "./scenario";
+import { getLoadingIndicator, holdFailingRequests, type Scenario } from "./scenario";
 
 const TEST_OUTPUT = Array.from(
   { length: 60 },
@@ -33,6 +33,9 @@ export const TRANSCRIPT_SCENARIOS: Scenario[] = [
       await captureScene("toast", page.getByRole("alert"));
       await getButton(page, /^Edited /).click();
       await captureScene("transcript-diff", getButton(page, "Copy diff"));
+      await page.mouse.move(200, 400);
+      await page.mouse.wheel(0, -600);
+      await captureScene("transcript-scrolled", getButton(page, "Go to the newest message"));
     },
   },
   {
@@ -44,6 +47,17 @@ export const TRANSCRIPT_SCENARIOS: Scenario[] = [
       await launchWithServer(page, server);
       await openSession(page, "Upgrade the router");
       await captureScene("transcript-agent-error", /^Failed at/);
+      const question = { id: "layout", question: "Which layout should stay?", options: [] };
+      server.updateSession("router-upgrade", { status: "needsInput", inputRequest: question });
+      await captureScene("transcript-question", question.question);
+      const dialog = {
+        id: "trust",
+        question: "Trust this directory?",
+        options: [],
+        requiresTerminal: true,
+      };
+      server.updateSession("router-upgrade", { inputRequest: dialog });
+      await captureScene("transcript-terminal-question", dialog.question);
       await getButton(page, "Ran npm test").click();
       await getButton(page, "Show all").click();
       await captureScene("transcript-entry", getButton(page, "Copy all"));
@@ -66,18 +80,18 @@ export const TRANSCRIPT_SCENARIOS: Scenario[] = [
       await launchWithServer(page, server);
       await openSession(page, "Add refund reasons");
       await captureScene("transcript-empty", "No messages yet");
-      const failRequests = await holdRequests(page, `${server.url}/sessions/*/replies`);
+      const failRequests = await holdFailingRequests(page, `${server.url}/sessions/*/replies`);
       await page.getByLabel("Reply", { exact: true }).fill("Add a reason field to refunds.");
       await getButton(page, "Send reply").click();
       await captureScene("transcript-reply-sending", /Sending…/);
       failRequests();
-      await captureScene("transcript-reply-failed", /Not sent/);
+      await captureScene("transcript-reply-failed", /Not confirmed/);
     },
   },
   {
     title: "transcript on a failing connection",
     async run({ page, server, captureScene }) {
-      const failRequests = await holdRequests(page, `${server.url}/sessions/postgres-17/**`);
+      const failRequests = await holdFailingRequests(page, `${server.url}/sessions/postgres-17/**`);
       await launchWithServer(page, server);
       await openSession(page, "Migrate to Postgres 17");
       await captureScene("transcript-loading", getLoadingIndicator(page));
