@@ -67,6 +67,7 @@ export function Key({
             maxFontSizeMultiplier={1.2}
             numberOfLines={1}
             selectable={false}
+            style={NATURAL_LINE_HEIGHT}
             variant={face.length > 3 && variant === "secondary" ? "metadata" : "code"}
           >
             {face}
@@ -79,6 +80,10 @@ export function Key({
     </Touchable>
   );
 }
+
+// A fixed line height does not shrink with the font. If iOS rounds the frame below it,
+// `adjustsFontSizeToFit` reduces the text to 4 points (react/react-native#52642).
+const NATURAL_LINE_HEIGHT = { lineHeight: undefined };
 
 const styles = StyleSheet.create({
   target: { flex: 1, padding: spacing.xxs, borderRadius: radius.sm + spacing.xxs },
