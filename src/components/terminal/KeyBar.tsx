@@ -9,15 +9,10 @@ import KeyboardOff from "lucide-react-native/icons/keyboard-off";
 import Mic from "lucide-react-native/icons/mic";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import {
-  KeyboardController,
-  useKeyboardState,
-  useReanimatedKeyboardAnimation,
-} from "react-native-keyboard-controller";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { KeyboardController, useKeyboardState } from "react-native-keyboard-controller";
 import { StyleSheet } from "react-native-unistyles";
 
+import { KeyboardSpacer } from "@/components/ui/keyboard-spacer";
 import { colors, sizes, spacing } from "@/constants/theme";
 import { useIsCompactLandscape } from "@/hooks/use-is-compact-landscape";
 import { useStores } from "@/hooks/use-stores";
@@ -35,11 +30,6 @@ interface KeyBarProps {
 /** Sits on the keyboard, or on the bottom inset while the keyboard is hidden. */
 export function KeyBar(props: KeyBarProps): ReactNode {
   const isSingleRow = useIsCompactLandscape();
-  const bottomInset = useSafeAreaInsets().bottom;
-  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
-  const spacerStyle = useAnimatedStyle(() => ({
-    height: Math.max(bottomInset, -keyboardOffset.value),
-  }));
 
   return (
     <View aria-label="Terminal keys" role="toolbar" style={styles.bar}>
@@ -59,7 +49,7 @@ export function KeyBar(props: KeyBarProps): ReactNode {
           <PrimaryKeys {...props} />
         </View>
       )}
-      <Animated.View style={spacerStyle} />
+      <KeyboardSpacer />
     </View>
   );
 }

@@ -5,8 +5,7 @@ import MessageSquare from "lucide-react-native/icons/message-square";
 import Power from "lucide-react-native/icons/power";
 import { useRef, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { StyleSheet } from "react-native-unistyles";
 
 import { ConnectionBanner } from "@/components/servers/ConnectionBanner";
@@ -14,6 +13,7 @@ import { FirstLoadState } from "@/components/servers/FirstLoadState";
 import { FallbackBanner } from "@/components/session/FallbackBanner";
 import { ScreenBanner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
+import { KeyboardSpacer } from "@/components/ui/keyboard-spacer";
 import { useAgentName, useServer, useSession } from "@/hooks/use-server";
 import type { TranscriptStore } from "@/state/transcript-store";
 
@@ -51,7 +51,6 @@ export function TranscriptBody({
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const isSpaceLimited =
     useWindowDimensions().height < MIN_BANNER_WINDOW_HEIGHT && isKeyboardVisible;
-  const insets = useSafeAreaInsets();
   const listRef = useRef<LegendListRef>(null);
 
   const replies = pendingReplies.filter((reply) => reply.sessionId === sessionId);
@@ -87,11 +86,7 @@ export function TranscriptBody({
   }
 
   return (
-    <KeyboardAvoidingView
-      automaticOffset
-      behavior="padding"
-      style={{ flex: 1, marginBottom: insets.bottom }}
-    >
+    <>
       <View style={isSpaceLimited && styles.hidden}>
         {isEnded && hasRows && <ScreenBanner {...ENDED_STATE} tone="neutral" />}
         {!isEnded && (window || hasRows) && <SyncBanner transcript={transcript} />}
@@ -106,7 +101,8 @@ export function TranscriptBody({
         onSend={() => void listRef.current?.scrollToEnd({ animated: false })}
         sessionId={sessionId}
       />
-    </KeyboardAvoidingView>
+      <KeyboardSpacer />
+    </>
   );
 }
 
