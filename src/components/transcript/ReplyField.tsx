@@ -3,6 +3,7 @@ import { TextInput, useWindowDimensions, View, type TextInputProps } from "react
 import { StyleSheet } from "react-native-unistyles";
 
 import { Text } from "@/components/ui/text";
+import { TEXT_INPUT_APPEARANCE } from "@/components/ui/text-input-appearance";
 import { colors, sizes, typography } from "@/constants/theme";
 
 /** The field grows to this fraction of the window height, and then scrolls. */
@@ -25,11 +26,9 @@ export function ReplyField(props: ReplyFieldProps): ReactNode {
       </Text>
       <TextInput
         aria-label="Reply"
-        keyboardAppearance="dark"
         multiline
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.info}
         style={[styles.text, styles.input]}
+        {...TEXT_INPUT_APPEARANCE}
         {...props}
       />
     </View>

@@ -4,6 +4,8 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { applyOpacity, colors, fonts, radius, sizes, spacing, typography } from "@/constants/theme";
 
+import { TEXT_INPUT_APPEARANCE } from "./text-input-appearance";
+
 export interface TextFieldProps extends Omit<TextInputProps, "style"> {
   label: string;
   hasError?: boolean;
@@ -29,15 +31,13 @@ export function TextField({
     <View style={[styles.field, isFocused && styles.focused, hasError && styles.error]}>
       <Input
         aria-label={label}
-        keyboardAppearance="dark"
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);
         }}
         onFocus={() => setIsFocused(true)}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.info}
         style={[INPUT_STYLE, isMonospace && MONOSPACE_STYLE, props.multiline && MULTILINE_STYLE]}
+        {...TEXT_INPUT_APPEARANCE}
         {...props}
       />
       {trailing}
