@@ -67,6 +67,7 @@ export const terminalColors = {
 
 export const fonts = {
   regular: "Geist_400Regular",
+  italic: "Geist_400Regular_Italic",
   medium: "Geist_500Medium",
   semibold: "Geist_600SemiBold",
   mono: "GeistMono_400Regular",

@@ -1,6 +1,7 @@
 import { GeistMono_400Regular } from "@expo-google-fonts/geist-mono/400Regular";
 import { GeistMono_500Medium } from "@expo-google-fonts/geist-mono/500Medium";
 import { Geist_400Regular } from "@expo-google-fonts/geist/400Regular";
+import { Geist_400Regular_Italic } from "@expo-google-fonts/geist/400Regular_Italic";
 import { Geist_500Medium } from "@expo-google-fonts/geist/500Medium";
 import { Geist_600SemiBold } from "@expo-google-fonts/geist/600SemiBold";
 import { useFonts } from "expo-font";
@@ -11,6 +12,7 @@ import { fonts } from "@/constants/theme";
 export function useAppFonts(): boolean {
   const [isLoaded, error] = useFonts({
     [fonts.regular]: Geist_400Regular,
+    [fonts.italic]: Geist_400Regular_Italic,
     [fonts.medium]: Geist_500Medium,
     [fonts.semibold]: Geist_600SemiBold,
     [fonts.mono]: GeistMono_400Regular,

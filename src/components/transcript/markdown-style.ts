@@ -17,6 +17,8 @@ export const MARKDOWN_STYLE: MarkdownStyle = {
   h5: HEADING,
   h6: HEADING,
   strong: { fontFamily: fonts.semibold, fontWeight: "normal" },
+  // iOS does not slant a font that has no italic face.
+  em: { fontFamily: fonts.italic, fontStyle: "normal" },
   strikethrough: { color: colors.textSecondary },
   link: { color: colors.info, underline: true },
   code: {
