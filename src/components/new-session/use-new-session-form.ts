@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useSelector } from "@legendapp/state/react";
 import { useEffect, useState } from "react";
 import { useForm, useWatch, type Control } from "react-hook-form";
@@ -52,7 +52,7 @@ export function useNewSessionForm(projectId: string): NewSessionFormModel {
   const [requestIds] = useState(() => new Map<string, string>());
   const { control, handleSubmit, setFocus, setValue, subscribe } = useForm<FormValues>({
     defaultValues: { agentType: "", accountId: "", title: "", firstPrompt: "" },
-    resolver: zodResolver(formSchema),
+    resolver: standardSchemaResolver(formSchema),
   });
   const values = useWatch({ control, compute: (formValues: FormValues) => formValues });
   const hasAccount = useSelector(accounts.list$.get)?.accounts.some(

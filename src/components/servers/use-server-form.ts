@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useSelector } from "@legendapp/state/react";
 import { useEffect, useRef, useState } from "react";
 import { useForm, useFormState, type UseFormReturn } from "react-hook-form";
@@ -31,7 +31,7 @@ export function useServerForm(profile: Profile | undefined): ServerFormModel {
   );
   const form = useForm<ProfileInput>({
     defaultValues: { name: profile?.name ?? "", baseUrl: profile?.baseUrl ?? "", token: "" },
-    resolver: zodResolver(createProfileInputSchema({ otherProfiles, isTokenRequired })),
+    resolver: standardSchemaResolver(createProfileInputSchema({ otherProfiles, isTokenRequired })),
   });
   const { isDirty } = useFormState({ control: form.control });
   const actionControllerRef = useRef<AbortController>(undefined);

@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import type { ReactNode } from "react";
 import { useForm, useFormState } from "react-hook-form";
 import { z } from "zod";
@@ -37,9 +37,9 @@ export function RenameSessionSheet(props: RenameSessionSheetProps): ReactNode {
 function RenameForm({ session, onClose }: RenameSessionSheetProps): ReactNode {
   const { request } = useServer();
   const { SheetTextInput } = useAdapters();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError } = useForm<z.infer<typeof renameFormSchema>>({
     defaultValues: { title: session.title },
-    resolver: zodResolver(renameFormSchema),
+    resolver: standardSchemaResolver(renameFormSchema),
   });
   const { isSubmitting } = useFormState({ control });
 
