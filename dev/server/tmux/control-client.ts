@@ -32,7 +32,7 @@ interface PendingRequest {
  */
 const PAUSE_AFTER_SECONDS = 10;
 /** Output that tmux buffered for longer is late. A lower value costs more snapshots. */
-const MAX_AGE_MS = 200;
+const MAX_AGE_MS = 2000;
 /** Replies are queued behind output, so this bounds the delay of Ctrl-C during a flood. */
 const MAX_AGE_BEFORE_REPLY_MS = 20;
 /** tmux sends a backlog in long lines. A short one is old only because the machine is busy. */

@@ -21,6 +21,8 @@ export interface PaneTerminal extends BackendTerminal {
 export interface PaneTerminalOptions {
   tmux: TmuxCli;
   paneId: string;
+  /** Where the pane is now. It saves the first connection a call to `getTmuxSessionId`. */
+  tmuxSessionId: string;
   listener: TerminalListener;
   /** Rejects if the pane no longer exists. */
   getTmuxSessionId(): Promise<string>;
@@ -42,7 +44,7 @@ export function createPaneTerminal(options: PaneTerminalOptions): PaneTerminal {
   const history = createPaneHistory(tmux, paneId, invalidate);
   const pausedPaneIds = new Set<string>();
   let connection: Promise<Connection> | undefined;
-  let attachedSessionId: string | undefined;
+  let attachedSessionId: string | undefined = options.tmuxSessionId;
   /** The size of the last snapshot, while output still reproduces the screen. */
   let validSize: TerminalSize | undefined;
   let hasUncheckedErase = false;
@@ -53,13 +55,14 @@ export function createPaneTerminal(options: PaneTerminalOptions): PaneTerminal {
   function getConnection(): Promise<Connection> {
     connection ??= connect().catch((error: unknown) => {
       connection = undefined;
+      attachedSessionId = undefined;
       throw error;
     });
     return connection;
   }
 
   async function connect(): Promise<Connection> {
-    attachedSessionId = await options.getTmuxSessionId();
+    attachedSessionId ??= await options.getTmuxSessionId();
     pausedPaneIds.clear();
     isSkippingBacklog = false;
     const client = await attachControlClient(tmux, attachedSessionId, {

@@ -122,9 +122,11 @@ export async function createTmuxBackend(options: TmuxBackendOptions): Promise<Tm
       return history.getPage(query);
     },
     async openTerminal(sessionId, listener) {
+      const { paneId, tmuxSessionId } = await monitor.getPane(sessionId);
       const terminal = createPaneTerminal({
         tmux,
-        paneId: (await monitor.getPane(sessionId)).paneId,
+        paneId,
+        tmuxSessionId,
         listener,
         getTmuxSessionId: async () => (await monitor.getPane(sessionId)).tmuxSessionId,
         reportError: (error) => reportSessionError(sessionId, error),
