@@ -68,6 +68,17 @@ test("connects to a changed address with the saved token", async () => {
   expect(await when(() => projects.index$.get()?.projects.size === 0)).toBe(true);
 });
 
+test("keeps each profile's token in a keychain item of its own", async () => {
+  const { phone, runtime, stores, server } = await createFixture();
+
+  await addProfile(runtime, await startServerForTest({ token: "other" }), "lab");
+
+  const tokens = stores.profiles.profiles$
+    .peek()
+    .map(({ keychainKey }) => phone.tokens.get(keychainKey));
+  expect(tokens).toEqual([server.token, "other"]);
+});
+
 test("connects only the active profile", async () => {
   const { runtime, stores, serverStore, profile } = await createFixture();
   const otherStore = await addProfile(runtime, await startServerForTest({ token: "other" }), "lab");

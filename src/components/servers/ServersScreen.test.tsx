@@ -1,7 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 
 import { pressButton, pressTab, renderConnectedApp } from "../../../test/support/render-app";
 import { addProfile, startServerForTest } from "../../../test/support/test-runtime";
+import { ConnectionDot } from "./ConnectionDot";
 
 async function renderWithTwoServers() {
   const app = await renderConnectedApp();
@@ -16,6 +17,19 @@ test("shows when an inactive profile was last connected", async () => {
   expect(
     await screen.findByRole("button", { name: /^workstation, Last connected/ }),
   ).toBeOnTheScreen();
+});
+
+test.each([
+  ["build-box", "connected"],
+  ["workstation", "disconnected"],
+])("gives %s the dot for %s", async (name, state) => {
+  await renderWithTwoServers();
+
+  const card = await screen.findByRole("button", {
+    name: new RegExp(`^${name}, .*(version|Last)`),
+  });
+
+  expect(within(card).UNSAFE_getByType(ConnectionDot).props).toEqual({ state });
 });
 
 test("activates and connects a tapped profile", async () => {

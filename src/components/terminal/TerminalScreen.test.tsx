@@ -335,3 +335,13 @@ test("writes neither keys nor output to storage", async () => {
 
   expect(phone.getStoredText()).not.toContain("secret");
 });
+
+test("resizes the server's terminal when the font size setting changes", async () => {
+  const { server, stores } = await renderTerminal();
+
+  act(() => stores.settings.updateSettings({ fontSize: 20 }));
+
+  await waitFor(() =>
+    expect(server.getTerminalSize(SESSION_ID)).toEqual({ columnCount: 31, rowCount: 19 }),
+  );
+});
