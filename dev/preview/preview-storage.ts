@@ -4,7 +4,7 @@ import type { KeyValueStore, Storage } from "@/adapters/storage";
 /** Uses sessionStorage: a reload acts as a restart of the app, and a new tab as a new installation. */
 export const previewStorage: Storage = {
   openStore,
-  deleteStore: (storeId) => removeKeysExcept(openStore(storeId), []),
+  deleteStore: (storeId) => clearStore(openStore(storeId)),
 };
 
 const tokens = openStore("keychain");
@@ -13,7 +13,7 @@ export const previewKeychain: Keychain = {
   getToken: async (keychainKey) => tokens.getString(keychainKey) ?? null,
   setToken: async (keychainKey, token) => tokens.set(keychainKey, token),
   deleteToken: async (keychainKey) => tokens.remove(keychainKey),
-  deleteTokensExcept: async (keychainKeys) => removeKeysExcept(tokens, keychainKeys),
+  deleteAllTokens: async () => clearStore(tokens),
 };
 
 function openStore(storeId: string): KeyValueStore {
@@ -29,6 +29,6 @@ function openStore(storeId: string): KeyValueStore {
   };
 }
 
-function removeKeysExcept(store: KeyValueStore, keptKeys: string[]): void {
-  for (const key of store.getAllKeys()) if (!keptKeys.includes(key)) store.remove(key);
+function clearStore(store: KeyValueStore): void {
+  for (const key of store.getAllKeys()) store.remove(key);
 }

@@ -4,6 +4,6 @@ export interface Keychain {
   getToken(keychainKey: string): Promise<string | null>;
   setToken(keychainKey: string, token: string): Promise<void>;
   deleteToken(keychainKey: string): Promise<void>;
-  /** Deletes every token whose key is not listed, such as those left by a previous installation. */
-  deleteTokensExcept(keychainKeys: string[]): Promise<void>;
+  /** Includes the tokens left by a previous installation. */
+  deleteAllTokens(): Promise<void>;
 }

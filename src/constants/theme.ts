@@ -44,8 +44,6 @@ export type ColorName = keyof typeof colors;
 export const terminalColors = {
   background: colors.terminal,
   foreground: colors.text,
-  cursor: colors.text,
-  cursorAccent: colors.terminal,
   selectionBackground: "#8CC7FF59",
   black: colors.surface,
   red: palette.red,

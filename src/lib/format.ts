@@ -1,17 +1,15 @@
+import { minutesInDay, minutesInHour } from "date-fns/constants";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
-
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 /** Returns "now", "2 min", "3 h" or "5 d". A time in the future counts as now. */
 export function formatElapsedTime(since: string | number, now: number): string {
   const minuteCount = differenceInMinutes(now, since);
   if (minuteCount < 1) return "now";
-  if (minuteCount < MINUTES_PER_HOUR) return `${minuteCount} min`;
-  if (minuteCount < MINUTES_PER_DAY) return `${Math.floor(minuteCount / MINUTES_PER_HOUR)} h`;
-  return `${Math.floor(minuteCount / MINUTES_PER_DAY)} d`;
+  if (minuteCount < minutesInHour) return `${minuteCount} min`;
+  if (minuteCount < minutesInDay) return `${Math.floor(minuteCount / minutesInHour)} h`;
+  return `${Math.floor(minuteCount / minutesInDay)} d`;
 }
 
 export function formatTimeAgo(since: string | number, now: number): string {

@@ -15,6 +15,7 @@ import {
   type AlertRecord,
 } from "@/lib/alert-records";
 import type { Unsubscribe } from "@/lib/emitter";
+import { createTaskQueue } from "@/lib/task-queue";
 
 import { createBackgroundActivity } from "./background-activity";
 import type { ProfilesStore } from "./profiles-store";
@@ -65,14 +66,13 @@ export function createAlertsStore({
   const isForeground$ = createValue(lifecycle.isForeground());
   const openSession$ = createValue<SessionReference | undefined>(undefined);
   const alertsByServer = new WeakMap<ServerStore, ServerAlerts>();
-  let lastCall = Promise.resolve();
+  const enqueue = createTaskQueue();
   let shownBadgeCount: number | undefined;
   let profileCount = profiles.profiles$.peek().length;
 
   /** Calls run in order, so that a banner is posted before the keep-alive stops or a poll ends. */
   function enqueueCall(call: () => Promise<void>): Promise<void> {
-    lastCall = lastCall.then(call).catch(reportError);
-    return lastCall;
+    return enqueue(call).catch(reportError);
   }
 
   function reportError(error: unknown): void {

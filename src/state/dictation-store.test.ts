@@ -1,15 +1,11 @@
 import { DictationError } from "@/adapters/dictation";
+import { INPUT_PROTECTION_MS } from "@/constants/input-protection";
 import { ApiError } from "@/lib/protocol/api-error";
 import { MAX_RECORDING_MS } from "@/lib/protocol/limits";
 
 import { createFakeDictation, DICTATED_TEXT } from "../../test/fakes/fake-dictation";
 import { createFakePhone } from "../../test/fakes/fake-phone";
-import {
-  createDictationStore,
-  LEVEL_COUNT,
-  SEND_DELAY_MS,
-  SOURCE_LOCK_DELAY_MS,
-} from "./dictation-store";
+import { createDictationStore, LEVEL_COUNT, SOURCE_LOCK_DELAY_MS } from "./dictation-store";
 import { createToastStore } from "./toast-store";
 
 beforeEach(() => jest.useFakeTimers());
@@ -36,7 +32,7 @@ async function createStoreInReview() {
   const context = createStore();
   await context.store.startRecording();
   await context.store.stopRecording();
-  await jest.advanceTimersByTimeAsync(SEND_DELAY_MS);
+  await jest.advanceTimersByTimeAsync(INPUT_PROTECTION_MS);
   return context;
 }
 

@@ -1,6 +1,8 @@
 import { DictationError, type DictationSource, type Recording } from "@/adapters/dictation";
+import { INPUT_PROTECTION_MS } from "@/constants/input-protection";
 import { ApiError } from "@/lib/protocol/api-error";
 import { MAX_RECORDING_MS } from "@/lib/protocol/limits";
+import { createTaskQueue } from "@/lib/task-queue";
 
 import type { ServerContext } from "./server-context";
 import { createValue, type ReadonlyValue } from "./value";
@@ -8,8 +10,6 @@ import { createValue, type ReadonlyValue } from "./value";
 export const LEVEL_COUNT = 42;
 /** A change of source restarts the recording, so a longer one is protected from a stray tap. */
 export const SOURCE_LOCK_DELAY_MS = 10_000;
-/** Send appears where Stop was, so the second tap of a double tap must not reach it. */
-export const SEND_DELAY_MS = 700;
 
 export type StopReason = "user" | "interruption" | "timeLimit";
 
@@ -34,7 +34,7 @@ export interface DictationStore {
   partialText$: ReadonlyValue<string>;
   /** Tracked. False while a change of source would discard more than a few words. */
   canChangeSource: () => boolean;
-  /** Tracked. True from `SEND_DELAY_MS` after the review begins until the text is sent. */
+  /** Tracked. True from `INPUT_PROTECTION_MS` after the review begins until the text is sent. */
   canSend: () => boolean;
   /** Discards the current recording, if there is one. */
   startRecording: (source?: DictationSource) => Promise<void>;
@@ -61,7 +61,7 @@ export function createDictationStore(
   /** The timers and subscriptions of the current state. */
   const stateDisposers: (() => void)[] = [];
   /** The microphone serves one recording at a time, so starts and disposals run in order. */
-  let microphoneQueue = Promise.resolve();
+  const enqueue = createTaskQueue();
 
   /** Returns a function that is true until the next transition, to detect a stale result. */
   function setState(state: DictationState): () => boolean {
@@ -79,13 +79,11 @@ export function createDictationStore(
   }
 
   function disposeRecording(): void {
-    microphoneQueue = microphoneQueue
-      .then(() => {
-        const previousRecording = recording;
-        recording = undefined;
-        return previousRecording?.dispose();
-      })
-      .catch(toasts.showError);
+    enqueue(async () => {
+      const previousRecording = recording;
+      recording = undefined;
+      return previousRecording?.dispose();
+    }).catch(toasts.showError);
   }
 
   function startRecording(source = source$.peek()): Promise<void> {
@@ -94,12 +92,11 @@ export function createDictationStore(
     disposeRecording();
     levels$.set([]);
     partialText$.set("");
-    microphoneQueue = microphoneQueue
-      .then(() => (isCurrent() ? openMicrophone(source, isCurrent) : undefined))
-      .catch((error: unknown) => {
+    return enqueue(async () => (isCurrent() ? openMicrophone(source, isCurrent) : undefined)).catch(
+      (error: unknown) => {
         if (isCurrent()) setState({ type: "failed", error });
-      });
-    return microphoneQueue;
+      },
+    );
   }
 
   async function openMicrophone(source: DictationSource, isCurrent: () => boolean): Promise<void> {
@@ -137,7 +134,8 @@ export function createDictationStore(
     const result = await getTranscriptionResult();
     if (!isCurrent()) return;
     setState(result);
-    if (result.type === "review") setStateTimeout(() => canSend$.set(true), SEND_DELAY_MS);
+    // Send appears where Stop was, so the second tap of a double tap must not reach it.
+    if (result.type === "review") setStateTimeout(() => canSend$.set(true), INPUT_PROTECTION_MS);
     if (result.type !== "uploadFailed") disposeRecording();
   }
 

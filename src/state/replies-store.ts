@@ -1,10 +1,10 @@
 import { z } from "zod";
 
 import { describeError } from "@/lib/client/error-description";
-import { createTaskQueue } from "@/lib/host/task-queue";
 import { hasErrorCode } from "@/lib/protocol/api-error";
 import { getByteLength, MAX_TEXT_BYTES } from "@/lib/protocol/limits";
 import type { TranscriptEntry } from "@/lib/protocol/records";
+import { createTaskQueue } from "@/lib/task-queue";
 import { pendingReplySchema, type PendingReply } from "@/lib/transcript/pending-reply";
 import { hasReplyArrived } from "@/lib/transcript/reply-lookup";
 

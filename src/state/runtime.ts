@@ -32,7 +32,7 @@ export function createRuntime(adapters: Adapters): Runtime {
 
   // iOS keeps keychain items after the app is uninstalled.
   if (userStores.profiles.isNewInstallation) {
-    adapters.keychain.deleteTokensExcept([]).catch(console.warn);
+    adapters.keychain.deleteAllTokens().catch(console.warn);
   }
 
   function switchStores(stores: Stores): void {

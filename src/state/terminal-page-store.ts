@@ -1,6 +1,6 @@
 import type { TerminalWebViewHandle } from "@/adapters/terminal-web-view";
 import { createEmitter, type Unsubscribe } from "@/lib/emitter";
-import type { LruMap } from "@/lib/host/lru-map";
+import type { LruMap } from "@/lib/lru-map";
 import type { HistoryQuery } from "@/lib/protocol/requests";
 import type { TerminalFrame } from "@/lib/protocol/terminal";
 import { createPageBridge, type PageBridge } from "@/lib/terminal/page-bridge";

@@ -1,5 +1,5 @@
 import type { Unsubscribe } from "@/lib/emitter";
-import type { LruMap } from "@/lib/host/lru-map";
+import type { LruMap } from "@/lib/lru-map";
 import { type Dimensions, getGridSize } from "@/lib/terminal/grid";
 import type { SavedScreen } from "@/lib/terminal/page-messages";
 import { createTerminalLink, type TerminalLinkStatus } from "@/lib/terminal/terminal-link";

@@ -1,4 +1,4 @@
-import { createLruMap } from "@/lib/host/lru-map";
+import { createLruMap } from "@/lib/lru-map";
 import type { SavedScreen } from "@/lib/terminal/page-messages";
 
 import type { ServerContext } from "./server-context";

@@ -1,5 +1,5 @@
 #!/usr/bin/env bash
-# Records the raw output of real programs in a 47 x 30 pane, for test/e2e/terminal-rendering.spec.ts.
+# Records the raw output of real programs in a 47 x 30 pane, for test/e2e/terminal-tmux.spec.ts.
 # Each recording stops while its program is still on screen. Needs tmux, vim, less and htop.
 set -euo pipefail
 

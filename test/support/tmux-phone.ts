@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { Unicode11Addon } from "@xterm/addon-unicode11";
-import { Terminal } from "@xterm/headless";
-
 import type { ServerApi } from "@/lib/protocol/server-api";
 import type { TerminalFrame, TerminalSnapshot } from "@/lib/protocol/terminal";
+
+import { createXterm } from "../../web/terminal/src/xterm";
+
+const SCROLLBACK_ROW_COUNT = 1000;
 
 export type TestPhone = Awaited<ReturnType<typeof attachPhone>>;
 
@@ -15,13 +16,13 @@ export async function attachPhone(
   { columnCount = 50, rowCount = 20 } = {},
 ) {
   const snapshots: TerminalSnapshot[] = [];
-  let terminal = createTerminal(columnCount, rowCount);
+  let terminal = createXterm({ columnCount, rowCount }, SCROLLBACK_ROW_COUNT);
   let sequence = 0;
 
   function handleFrame(frame: TerminalFrame) {
     if (frame.type === "snapshot") {
       snapshots.push(frame);
-      terminal = createTerminal(frame.columnCount, frame.rowCount);
+      terminal = createXterm(frame, SCROLLBACK_ROW_COUNT);
     }
     terminal.write(frame.data);
   }
@@ -52,11 +53,4 @@ export async function attachPhone(
     resize: attachment.resize,
     detach: attachment.detach,
   };
-}
-
-export function createTerminal(columnCount: number, rowCount: number) {
-  const terminal = new Terminal({ cols: columnCount, rows: rowCount, allowProposedApi: true });
-  terminal.loadAddon(new Unicode11Addon());
-  terminal.unicode.activeVersion = "11";
-  return terminal;
 }

@@ -4,10 +4,10 @@ import { readFile, rm } from "node:fs/promises";
 import path from "node:path";
 
 import type { SessionPatch, SessionRegistry } from "@/lib/host/session-registry";
-import { createTaskQueue } from "@/lib/host/task-queue";
 import type { NewEntry } from "@/lib/host/transcript-log";
 import { ApiError } from "@/lib/protocol/api-error";
 import type { AnswerRequest, ReplyRequest } from "@/lib/protocol/requests";
+import { createTaskQueue } from "@/lib/task-queue";
 
 import { normalizePaste } from "../tmux/pane-input";
 import type { Pane } from "../tmux/pane-list";

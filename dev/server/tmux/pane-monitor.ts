@@ -1,6 +1,6 @@
 import type { SessionPatch, SessionRegistry } from "@/lib/host/session-registry";
-import { createTaskQueue } from "@/lib/host/task-queue";
 import { ApiError } from "@/lib/protocol/api-error";
+import { createTaskQueue } from "@/lib/task-queue";
 
 import { listPanes, type Pane } from "./pane-list";
 import { findProjectDirectory, getPathId, getProjectName } from "./project-directory";

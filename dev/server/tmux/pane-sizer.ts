@@ -1,5 +1,5 @@
-import { createTaskQueue } from "@/lib/host/task-queue";
 import type { TerminalSize } from "@/lib/protocol/terminal";
+import { createTaskQueue } from "@/lib/task-queue";
 
 import type { ControlClient } from "./control-client";
 import { createNumericFormat } from "./numeric-format";

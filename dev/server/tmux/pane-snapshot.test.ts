@@ -1,8 +1,8 @@
 import type { Terminal } from "@xterm/headless";
 
 import { servePane } from "../../../test/support/tmux-backend";
-import { createTerminal } from "../../../test/support/tmux-phone";
 import { waitUntil } from "../../../test/support/wait-until";
+import { createXterm } from "../../../web/terminal/src/xterm";
 
 const LONG_URL = `https://example.test/${"path/".repeat(20)}`;
 /** A title marks the end of the output without changing the screen. */
@@ -19,7 +19,7 @@ async function attachAfter(output: string) {
 }
 
 async function emulate(output: string) {
-  const terminal = createTerminal(50, 20);
+  const terminal = createXterm({ columnCount: 50, rowCount: 20 }, 0);
   await new Promise<void>((resolve) => terminal.write(output, resolve));
   return terminal;
 }

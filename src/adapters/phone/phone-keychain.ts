@@ -6,6 +6,7 @@ import {
 } from "expo-secure-store";
 
 import type { Keychain } from "@/adapters/keychain";
+import { createTaskQueue } from "@/lib/task-queue";
 
 /** SecureStore cannot list its items, so this item holds their keys, one per line. */
 const INDEX_KEY = "key-index";
@@ -14,13 +15,8 @@ const INDEX_KEY = "key-index";
 const WRITE_OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export function createPhoneKeychain(): Keychain {
-  let lastWrite = Promise.resolve();
-
-  /** Writes run one at a time, because each one reads the index and then replaces it. */
-  function enqueueWrite(write: () => Promise<void>): Promise<void> {
-    lastWrite = lastWrite.then(write, write);
-    return lastWrite;
-  }
+  // Writes run one at a time, because each one reads the index and then replaces it.
+  const enqueueWrite = createTaskQueue();
 
   return {
     getToken: (keychainKey) => getItemAsync(keychainKey),
@@ -31,11 +27,9 @@ export function createPhoneKeychain(): Keychain {
         await setItemAsync(keychainKey, token, WRITE_OPTIONS);
       }),
     deleteToken: (keychainKey) => enqueueWrite(() => deleteItem(keychainKey)),
-    deleteTokensExcept: (keychainKeys) =>
+    deleteAllTokens: () =>
       enqueueWrite(async () => {
-        for (const key of await readIndex()) {
-          if (!keychainKeys.includes(key)) await deleteItem(key);
-        }
+        for (const key of await readIndex()) await deleteItem(key);
       }),
   };
 }

@@ -1,11 +1,12 @@
 import { router } from "expo-router";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
 import { ConnectionSubtitle } from "@/components/servers/ConnectionSubtitle";
 import { SessionMenuButton } from "@/components/session/SessionMenuButton";
 import { BackButton, Header } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
+import { useLastDefined } from "@/hooks/use-last-defined";
 import { getSessionHref } from "@/hooks/use-open-session";
 import { useProjectName, useServer } from "@/hooks/use-server";
 import type { Session } from "@/lib/protocol/records";
@@ -13,8 +14,7 @@ import type { Session } from "@/lib/protocol/records";
 export function TerminalHeader({ session }: { session: Session | undefined }): ReactNode {
   const { profileId } = useServer();
   // A removed session keeps its title.
-  const [lastSession, setLastSession] = useState(session);
-  if (session && session !== lastSession) setLastSession(session);
+  const lastSession = useLastDefined(session);
   const projectName = useProjectName(lastSession?.projectId);
 
   return (

@@ -28,13 +28,13 @@ interface InputRequestCardProps {
   sessionId: string;
   inputRequest: InputRequest;
   /** False while the card has only just appeared under the user's finger. */
-  isArmed: boolean;
+  isAnswerable: boolean;
 }
 
 export function InputRequestCard({
   sessionId,
   inputRequest,
-  isArmed,
+  isAnswerable,
 }: InputRequestCardProps): ReactNode {
   const { id: inputRequestId, question, detail, options, requiresTerminal } = inputRequest;
   const { profileId, request, toasts } = useServer();
@@ -44,7 +44,7 @@ export function InputRequestCard({
     options.length === 2 && options.every(({ label }) => label.length <= MAX_INLINE_LABEL_LENGTH);
 
   function sendAnswer(optionId: string): void {
-    if (!isArmed) return toasts.showToast("This is a new question. Check it, then answer.");
+    if (!isAnswerable) return toasts.showToast("This is a new question. Check it, then answer.");
     setChosenOptionId(optionId);
     request((api) => api.sendAnswer(sessionId, { inputRequestId, optionId })).then(
       playConfirmationHaptic,

@@ -1,5 +1,5 @@
 import Square from "lucide-react-native/icons/square";
-import { useEffect, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -8,27 +8,23 @@ import { Icon } from "@/components/ui/icon";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { INPUT_PROTECTION_MS } from "@/constants/input-protection";
 import { colors, radius, sizes, spacing } from "@/constants/theme";
+import { useHasElapsed } from "@/hooks/use-has-elapsed";
 import { useNow } from "@/hooks/use-now";
 import { useServer } from "@/hooks/use-server";
 import { formatElapsedTime } from "@/lib/format";
 import type { Session } from "@/lib/protocol/records";
 
 import { PulsingDots } from "./PulsingDots";
-import { ARMING_DELAY_MS } from "./use-is-request-armed";
 
 /** Stop is not in the reply box, where the second tap of a double tap on Send would press it. */
 export function RunningBar({ session }: { session: Session }): ReactNode {
   const { request, toasts } = useServer();
-  const [isArmed, setIsArmed] = useState(false);
+  // Stop appears where a request's options were, so a double tap on an option must not reach it.
+  const isEnabled = useHasElapsed(INPUT_PROTECTION_MS);
   const [isStopping, setIsStopping] = useState(false);
   const elapsedTime = formatElapsedTime(session.statusChangedAt, useNow());
-
-  // Stop appears where a request's options were, so a double tap on an option must not reach it.
-  useEffect(() => {
-    const timer = setTimeout(() => setIsArmed(true), ARMING_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   function handleStop(): void {
     playSelectionHaptic();
@@ -47,7 +43,7 @@ export function RunningBar({ session }: { session: Session }): ReactNode {
       <Touchable
         aria-busy={isStopping}
         aria-label="Stop agent"
-        disabled={!isArmed || isStopping}
+        disabled={!isEnabled || isStopping}
         onPress={handleStop}
         style={styles.target}
       >

@@ -16,7 +16,7 @@ import { StatusRow } from "./StatusRow";
 import { ToolRow } from "./ToolRow";
 import { areRowsEqual, type TranscriptRow } from "./transcript-rows";
 import { useExpandedRows } from "./use-expanded-rows";
-import { useIsRequestArmed } from "./use-is-request-armed";
+import { useIsRequestAnswerable } from "./use-is-request-answerable";
 
 interface TranscriptListProps {
   sessionId: string;
@@ -39,7 +39,7 @@ export function TranscriptList({
 }: TranscriptListProps): ReactNode {
   const isConnected = useIsConnected();
   const inputRequest = useSession(sessionId)?.inputRequest;
-  const isRequestArmed = useIsRequestArmed(inputRequest?.id);
+  const isRequestAnswerable = useIsRequestAnswerable(inputRequest?.id);
   const { expandedKeys, toggleRow, handleRowResize } = useExpandedRows(listRef);
   const [linkUrl, setLinkUrl] = useState<string>();
   const [isNearEnd, setIsNearEnd] = useState(true);
@@ -78,7 +78,7 @@ export function TranscriptList({
         return (
           <InputRequestCard
             inputRequest={row.inputRequest}
-            isArmed={isRequestArmed}
+            isAnswerable={isRequestAnswerable}
             key={row.key}
             sessionId={sessionId}
           />

@@ -8,6 +8,7 @@ import { BackButton, Header } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useLastDefined } from "@/hooks/use-last-defined";
 import { useMarkSessionOpen } from "@/hooks/use-mark-session-open";
 import { getSessionHref } from "@/hooks/use-open-session";
 import { useRouteParam } from "@/hooks/use-route-param";
@@ -15,7 +16,6 @@ import { useServer, useSession } from "@/hooks/use-server";
 import type { Session } from "@/lib/protocol/records";
 
 import { TranscriptBody } from "./TranscriptBody";
-import { useLastDefined } from "./use-last-defined";
 import { useTranscript } from "./use-transcript";
 
 export function TranscriptScreen(): ReactNode {

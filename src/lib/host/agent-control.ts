@@ -1,11 +1,11 @@
 import { ApiError } from "@/lib/protocol/api-error";
 import type { Session } from "@/lib/protocol/records";
 import type { AnswerRequest, ReplyRequest } from "@/lib/protocol/requests";
+import { createTaskQueue, type Enqueue } from "@/lib/task-queue";
 
 import type { Backend } from "./backend";
 import { createRequestCache } from "./request-cache";
 import type { SessionRegistry } from "./session-registry";
-import { createTaskQueue, type Enqueue } from "./task-queue";
 
 export interface AgentControl {
   sendReply(sessionId: string, request: ReplyRequest): Promise<void>;

@@ -1,4 +1,4 @@
-import { createLruMap } from "./lru-map";
+import { createLruMap } from "@/lib/lru-map";
 
 export const MAX_REQUEST_ID_COUNT = 10_000;
 

@@ -1,9 +1,9 @@
 import { ApiError } from "@/lib/protocol/api-error";
 import { isSameSize, type TerminalFrame, type TerminalSize } from "@/lib/protocol/terminal";
+import { createTaskQueue } from "@/lib/task-queue";
 
 import type { BackendTerminal, TerminalListener } from "./backend";
 import { createOutputLog } from "./output-log";
-import { createTaskQueue } from "./task-queue";
 
 /** One client's view of a terminal. */
 export interface Viewer {

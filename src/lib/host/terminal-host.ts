@@ -1,3 +1,4 @@
+import { createLruMap } from "@/lib/lru-map";
 import { ApiError } from "@/lib/protocol/api-error";
 import { parseRequest } from "@/lib/protocol/request-parser";
 import {
@@ -9,7 +10,6 @@ import {
 } from "@/lib/protocol/terminal";
 
 import type { Backend } from "./backend";
-import { createLruMap } from "./lru-map";
 import { createSharedTerminal, type SharedTerminal, type Viewer } from "./shared-terminal";
 
 /** How long output is logged after the last client left. A later attach gets a snapshot. */

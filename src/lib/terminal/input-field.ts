@@ -1,6 +1,7 @@
 import type { TerminalInput } from "@/lib/protocol/terminal";
 
-import { applyFieldChange, BACKSPACE, encodeLineChange, type FieldCharacter } from "./text-diff";
+import { BACKSPACE } from "./key-encoding";
+import { applyFieldChange, encodeLineChange, type FieldCharacter } from "./text-diff";
 
 // The field starts with invisible sentinels, so that Backspace always changes its text. React
 // Native drops a new value that races with a keystroke. Each reset therefore switches to the other

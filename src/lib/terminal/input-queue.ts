@@ -1,9 +1,7 @@
 import { getByteLength } from "@/lib/protocol/limits";
 import type { TerminalInput } from "@/lib/protocol/terminal";
 
-/** One key: a CSI or SS3 sequence, or one code point. */
-// oxlint-disable-next-line no-control-regex
-export const KEY_PATTERN = /\x1b\[[0-?]*[@-~]|\x1bO[A-Z]|[^]/gu;
+import { splitKeys } from "./key-encoding";
 
 interface QueuedInput extends Omit<TerminalInput, "sequence"> {
   byteCount: number;
@@ -38,8 +36,7 @@ export function createInputQueue(): InputQueue {
 
   return {
     getByteCount: () => inputs.reduce((total, input) => total + input.byteCount, 0),
-    getKeyCount: () =>
-      inputs.reduce((total, input) => total + (input.data.match(KEY_PATTERN)?.length ?? 0), 0),
+    getKeyCount: () => inputs.reduce((total, input) => total + splitKeys(input.data).length, 0),
     push(kind, data) {
       const byteCount = getByteLength(data);
       const last = inputs.at(-1);

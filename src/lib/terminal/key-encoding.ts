@@ -1,4 +1,8 @@
+export const BACKSPACE = "\x7f";
 const ESCAPE = "\x1b";
+
+// oxlint-disable-next-line no-control-regex
+const KEY_PATTERN = /\x1b\[[0-?]*[@-~]|\x1bO[A-Z]|[^]/gu;
 
 const NAMED_KEY_SEQUENCES = {
   escape: ESCAPE,
@@ -68,6 +72,11 @@ export function encodeWheel(report: WheelReport): string {
   const values = [button, ...coordinates.map((value) => Math.min(value, MAX_LEGACY_COORDINATE))];
   const bytes = String.fromCharCode(...values.map((value) => value + 32));
   return `${ESCAPE}[M${bytes}`.repeat(report.stepCount);
+}
+
+/** Splits input into CSI sequences, SS3 sequences and single code points. */
+export function splitKeys(data: string): string[] {
+  return data.match(KEY_PATTERN) ?? [];
 }
 
 function applyCtrl(character: string): string {

@@ -1,6 +1,5 @@
-import { KEY_PATTERN } from "./input-queue";
+import { BACKSPACE, splitKeys } from "./key-encoding";
 import type { Cells } from "./local-echo-screen";
-import { BACKSPACE } from "./text-diff";
 
 /** Characters whose width every terminal agrees on: Latin, Greek and Cyrillic, and then CJK. */
 const NARROW_PATTERN = /^[ -~\u00a1-\u00ac\u00ae-\u02ff\u0370-\u0482\u048a-\u052f]$/;
@@ -27,7 +26,7 @@ export interface Key {
 export const UNKNOWN_KEY: Key = { kind: "unknown", cells: [UNKNOWN_CELL] };
 
 export function parseKeys(data: string): Key[] {
-  return (data.match(KEY_PATTERN) ?? []).map(parseKey);
+  return splitKeys(data).map(parseKey);
 }
 
 /** Returns `cells` after each of the leading predictable keys, starting with `cells` itself. */

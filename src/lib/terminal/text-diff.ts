@@ -1,4 +1,4 @@
-export const BACKSPACE = "\x7f";
+import { BACKSPACE } from "./key-encoding";
 
 const SMART_PUNCTUATION: Record<string, string> = {
   "‘": "'",
