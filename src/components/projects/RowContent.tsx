@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
   lines: { flex: 1, paddingVertical: 10 },
   titleLine: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   // A right-to-left title stays above its metadata.
-  title: { flex: 1, textAlign: "left" },
+  title: { flex: 1, minWidth: 0, textAlign: "left" },
 });

@@ -1,6 +1,5 @@
 import { useSelector } from "@legendapp/state/react";
 import CircleX from "lucide-react-native/icons/circle-x";
-import KeyRound from "lucide-react-native/icons/key-round";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 
@@ -11,7 +10,7 @@ import { describeError } from "@/lib/client/error-description";
 import { formatClockTime } from "@/lib/format";
 import type { Refresher } from "@/state/refresher";
 
-import { openServerEditor } from "./server-editor-route";
+import { describeTokenRejection } from "./token-rejection";
 
 interface ConnectionBannerProps {
   /** When the data on screen was last current. Defaults to the last sync of the projects. */
@@ -28,15 +27,7 @@ export function ConnectionBanner({ syncedAt, refresher }: ConnectionBannerProps)
   const now = useNow();
 
   if (state === "authFailed") {
-    return (
-      <ScreenBanner
-        action={{ label: "Enter token", onPress: () => openServerEditor(profileId) }}
-        detail="Enter a new one to reconnect."
-        icon={KeyRound}
-        title="Token rejected"
-        tone="danger"
-      />
-    );
+    return <ScreenBanner {...describeTokenRejection(profileId)} tone="danger" />;
   }
 
   if (state === "connected") {

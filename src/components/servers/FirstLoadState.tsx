@@ -1,5 +1,4 @@
 import { useSelector } from "@legendapp/state/react";
-import KeyRound from "lucide-react-native/icons/key-round";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 
@@ -8,7 +7,7 @@ import { useServer } from "@/hooks/use-server";
 import { describeError } from "@/lib/client/error-description";
 import type { Refresher } from "@/state/refresher";
 
-import { openServerEditor } from "./server-editor-route";
+import { describeTokenRejection } from "./token-rejection";
 
 const NO_NETWORK_DESCRIPTION = {
   title: "Offline",
@@ -28,15 +27,7 @@ export function FirstLoadState({
   const refreshError = useSelector(refresher.error$.get);
 
   if (state === "authFailed") {
-    return (
-      <EmptyState
-        action={{ label: "Enter token", onPress: () => openServerEditor(profileId) }}
-        detail="Enter a new one to reconnect."
-        icon={KeyRound}
-        iconColor="danger"
-        title="Token rejected"
-      />
-    );
+    return <EmptyState {...describeTokenRejection(profileId)} iconColor="danger" />;
   }
   if (state === "connected") {
     return refreshError ? (

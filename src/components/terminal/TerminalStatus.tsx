@@ -12,7 +12,7 @@ import { Button } from "@/components/ui/button";
 import { RowCard } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Spinner } from "@/components/ui/spinner";
-import { Text } from "@/components/ui/text";
+import { TextPair } from "@/components/ui/text-pair";
 import { FADE_IN, FADE_OUT } from "@/components/ui/transitions";
 import { colors, sizes, spacing } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -124,12 +124,7 @@ function StatusRow({ icon, title, detail, children }: StatusRowProps): ReactNode
   return (
     <View style={styles.row}>
       {icon}
-      <View style={styles.message}>
-        <Text variant="heading">{title}</Text>
-        <Text color="textSecondary" variant="caption">
-          {detail}
-        </Text>
-      </View>
+      <TextPair detail={detail} style={styles.message} title={title} titleVariant="heading" />
       {children}
     </View>
   );
@@ -163,5 +158,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     columnGap: 10,
   },
-  message: { flex: 1, marginRight: -10, paddingVertical: spacing.sm },
+  message: { marginRight: -10, paddingVertical: spacing.sm },
 });

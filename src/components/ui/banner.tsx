@@ -9,7 +9,7 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { Button } from "./button";
 import { Card } from "./card";
 import { Icon, type IconSource } from "./icon";
-import { Text } from "./text";
+import { TextPair } from "./text-pair";
 import type { Tone } from "./tone";
 import { FADE_IN } from "./transitions";
 
@@ -32,12 +32,7 @@ export function Banner({ tone, icon, title, detail, action }: BannerProps): Reac
     <Animated.View entering={FADE_IN}>
       <Card style={[styles.banner, tone === "neutral" && styles.neutral]} tone={tone}>
         <Icon color={tone === "neutral" ? "textSecondary" : tone} source={icon} />
-        <View style={styles.message}>
-          <Text variant="heading">{title}</Text>
-          <Text color="textSecondary" variant="caption">
-            {detail}
-          </Text>
-        </View>
+        <TextPair detail={detail} style={styles.message} title={title} titleVariant="heading" />
         {action && <Button label={action.label} onPress={action.onPress} variant="plain" />}
       </Card>
     </Animated.View>
@@ -63,5 +58,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   neutral: { backgroundColor: colors.selected },
-  message: { flex: 1, paddingVertical: spacing.sm, paddingLeft: 10, paddingRight: spacing.sm },
+  message: { paddingVertical: spacing.sm, paddingLeft: 10, paddingRight: spacing.sm },
 });

@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { colors, durations, radius, sizes, spacing } from "@/constants/theme";
 
 import { playSelectionHaptic } from "./haptics";
-import { Text } from "./text";
+import { TextPair } from "./text-pair";
 import { Touchable } from "./touchable";
 
 const THUMB_SIZE = 24;
@@ -50,12 +50,7 @@ export function SwitchRow({
       role="switch"
       style={styles.row}
     >
-      <View style={styles.labels}>
-        <Text variant="label">{label}</Text>
-        <Text color="textSecondary" variant="caption">
-          {detail}
-        </Text>
-      </View>
+      <TextPair detail={detail} title={label} titleVariant="label" />
       <View style={[styles.track, isOn && styles.trackOn]}>
         <Animated.View style={thumbPosition}>
           <View style={[styles.thumb, isDisabled && styles.thumbDisabled]} />
@@ -74,7 +69,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
-  labels: { flex: 1 },
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * spacing.xxs,
     alignItems: "flex-start",

@@ -12,6 +12,7 @@ import { ButtonStack } from "@/components/ui/button-stack";
 import { IconWell } from "@/components/ui/icon-well";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { TextPair } from "@/components/ui/text-pair";
 import { colors, radius, spacing } from "@/constants/theme";
 import { useIsCompactLandscape } from "@/hooks/use-is-compact-landscape";
 import { useRuntime } from "@/hooks/use-stores";
@@ -86,12 +87,7 @@ function Feature({ icon, title, detail }: (typeof FEATURES)[number]): ReactNode 
   return (
     <View style={styles.feature}>
       <IconWell size={40} source={icon} />
-      <View style={styles.column}>
-        <Text variant="label">{title}</Text>
-        <Text color="textSecondary" variant="caption">
-          {detail}
-        </Text>
-      </View>
+      <TextPair detail={detail} title={title} titleVariant="label" />
     </View>
   );
 }
