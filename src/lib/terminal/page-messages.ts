@@ -1,5 +1,6 @@
-// The page bundles this module, so it uses the tree-shakable build of zod.
-import * as z from "zod/mini";
+// The namespace import lets the page's bundler drop the rest of zod. Metro would resolve
+// "zod/mini" to CommonJS, and bundle a second copy.
+import * as z from "zod";
 
 const screenShape = { columnCount: z.int(), rowCount: z.int() };
 
