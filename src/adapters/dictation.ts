@@ -24,7 +24,7 @@ export interface Recording {
 export interface Dictation {
   /** Asks for permission if necessary. No callback of `options` is called before it resolves. */
   startRecording(options: DictationOptions): Promise<Recording>;
-  /** Remedies `modelMissing`. Resolves to false if the system finishes the download later. */
+  /** Resolves `modelMissing`. Resolves to false if the system finishes the download later. */
   downloadModel?(): Promise<boolean>;
 }
 

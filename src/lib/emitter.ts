@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-export interface Emitter<Value = void> {
+interface Emitter<Value = void> {
   subscribe: (listener: (value: Value) => void) => Unsubscribe;
   emit: (value: Value) => void;
 }

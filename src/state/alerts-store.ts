@@ -67,7 +67,7 @@ export function createAlertsStore({
   const openSession$ = createValue<SessionReference | undefined>(undefined);
   const alertsByServer = new WeakMap<ServerStore, ServerAlerts>();
   const enqueue = createTaskQueue();
-  let shownBadgeCount: number | undefined;
+  let lastBadgeCount: number | undefined;
   let profileCount = profiles.profiles$.peek().length;
 
   /** Calls run in order, so that a banner is posted before the keep-alive stops or a poll ends. */
@@ -156,9 +156,9 @@ export function createAlertsStore({
     const badgeCount = servers.servers$
       .get()
       .reduce((sum, server) => sum + updateServerAlerts(server), 0);
-    if (permission$.get() !== "granted") shownBadgeCount = undefined;
-    else if (badgeCount !== shownBadgeCount) {
-      shownBadgeCount = badgeCount;
+    if (permission$.get() !== "granted") lastBadgeCount = undefined;
+    else if (badgeCount !== lastBadgeCount) {
+      lastBadgeCount = badgeCount;
       void enqueueCall(() => notifier.setBadge(badgeCount));
     }
   }

@@ -54,7 +54,7 @@ export function createBackgroundActivity({
   }
 
   /** Tracked. */
-  function hasAgentToWatch({ profileId, projects, status$ }: ServerStore): boolean {
+  function hasRunningAgent({ profileId, projects, status$ }: ServerStore): boolean {
     const { state } = status$.get();
     const isRecent = lastPollAt$.get() - (projects.syncedAt$.get() ?? 0) < UNREACHABLE_TIMEOUT_MS;
     if (state === "authFailed" || (state !== "connected" && !isRecent)) return false;
@@ -69,7 +69,7 @@ export function createBackgroundActivity({
     const isNeeded =
       areAlertsEnabled() &&
       settings.settings$.get().isKeepAliveEnabled &&
-      servers.servers$.get().some(hasAgentToWatch);
+      servers.servers$.get().some(hasRunningAgent);
     if (!isNeeded) return "stop";
     return isForeground$.get() ? "start" : "continue";
   }

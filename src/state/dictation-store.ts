@@ -8,7 +8,7 @@ import type { ServerContext } from "./server-context";
 import { createValue, type ReadonlyValue } from "./value";
 
 export const LEVEL_COUNT = 42;
-/** A change of source restarts the recording, so a longer one is protected from a stray tap. */
+/** A change of source restarts the recording, so a longer one is protected from an accidental tap. */
 export const SOURCE_LOCK_DELAY_MS = 10_000;
 
 export type StopReason = "user" | "interruption" | "timeLimit";

@@ -85,12 +85,12 @@ export function createProjectsStore({
   });
 
   const unsubscribeFromStatus = connection.subscribeToStatus(() => {
-    const { state, lastHeardAt = 0 } = connection.getStatus();
+    const { state, lastReceivedAt = 0 } = connection.getStatus();
     const index = index$.peek();
     if (state === "connected" || responseRevision === undefined || !index) return;
     // A restarted server counts revisions from the beginning.
     responseRevision = undefined;
-    setIndex(index, Math.max(lastHeardAt, syncedAt$.peek() ?? 0));
+    setIndex(index, Math.max(lastReceivedAt, syncedAt$.peek() ?? 0));
   });
 
   return {

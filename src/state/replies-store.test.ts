@@ -205,7 +205,7 @@ describe("an undelivered reply", () => {
     expect(replies.pending$.get()).toEqual([]);
   });
 
-  test("returns to the draft if an approval began before the phone knew of it", async () => {
+  test("returns to the draft if an approval began before its event arrived", async () => {
     const { backend, drafts, replies, server, toasts } = await createTranscriptFixture();
     server.connection.stop();
     requestApproval(backend, "rm -rf build");

@@ -80,7 +80,7 @@ export function createRepliesStore(
     setState(requestId, "sent");
   }
 
-  /** Repeating the `requestId` is not enough, because a restarted server has forgotten it. */
+  /** Repeating the `requestId` is not enough, because a restarted server no longer has it. */
   async function repostReply(reply: PendingReply): Promise<void> {
     if (!(await request((api) => hasReplyArrived(api, reply)))) return postReply(reply);
     retainReplies(({ requestId }) => requestId !== reply.requestId);

@@ -57,12 +57,12 @@ export function createServersStore({
     const api = createServerApi(baseUrl, () => keychain.getToken(keychainKey));
     const server = createServerStore({ profileId: id, api, adapters, toasts });
     let wasConnected = false;
-    server.status$.onChange(({ state, health, lastHeardAt }) => {
+    server.status$.onChange(({ state, health, lastReceivedAt }) => {
       const isConnected = state === "connected";
       if (isConnected) {
         profiles.updateProfile(id, { lastConnectedAt: Date.now(), serverVersion: health?.version });
-      } else if (wasConnected && lastHeardAt) {
-        profiles.updateProfile(id, { lastConnectedAt: lastHeardAt });
+      } else if (wasConnected && lastReceivedAt) {
+        profiles.updateProfile(id, { lastConnectedAt: lastReceivedAt });
       }
       wasConnected = isConnected;
     });

@@ -136,7 +136,7 @@ describe("leaving with unacknowledged keys", () => {
     await jest.advanceTimersByTimeAsync(INPUT_WARNING_DELAY_MS);
   }
 
-  test("warns if the connection had silently died", async () => {
+  test("warns if the connection was lost without a close", async () => {
     const fixture = await openTerminal();
     fixture.network.isSilent = true;
 

@@ -64,7 +64,7 @@ export function createTerminalStore(
     }
   }
 
-  /** A dead connection can still look live, so the screen cannot always ask before it is left. */
+  /** A lost connection has the state `live` until a probe times out, so the screen cannot always ask first. */
   function scheduleInputWarning(): void {
     if (!link.hasPendingInput()) return;
     setTimeout(() => {

@@ -167,7 +167,7 @@ describe("catching up", () => {
     expect(transcript.getTexts()).toEqual(createMessageTexts(1000 - PAGE_SIZE, 1000));
   });
 
-  test("reloads the newest page if the server no longer knows the last entry", async () => {
+  test("reloads the newest page if the server no longer has the last entry", async () => {
     const fixture = await createTranscriptFixture({ entryCount: 5 });
     const { backend } = fixture;
     const transcript = fixture.open();

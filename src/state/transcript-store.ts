@@ -71,7 +71,7 @@ export function createTranscriptStore(
     cache.scheduleWrite(sessionId, window, syncedAt);
   }
 
-  function append(entries: TranscriptEntry[]): void {
+  function appendToWindow(entries: TranscriptEntry[]): void {
     const window = window$.peek();
     if (!window) return;
     onNewerEntries(entries);
@@ -81,7 +81,7 @@ export function createTranscriptStore(
   function flushBufferedEntries(): void {
     appendTimer = undefined;
     if (!isLive || bufferedEntries.length === 0) return;
-    append(bufferedEntries.splice(0));
+    appendToWindow(bufferedEntries.splice(0));
     appendTimer = setTimeout(flushBufferedEntries, APPEND_INTERVAL_MS);
   }
 
@@ -100,15 +100,15 @@ export function createTranscriptStore(
     }
   }
 
-  async function catchUp(isLatest: () => boolean): Promise<void> {
+  async function fetchNewerEntries(isLatest: () => boolean): Promise<void> {
     bufferedEntries = [];
     const followingPage = await fetchFollowingPage();
     const page = followingPage ?? (await fetchPage());
     if (!isLatest()) return;
     hasReceivedPage = true;
     if (followingPage) {
-      append(page.entries);
-      if (page.hasMore && page.entries.length > 0) await catchUp(isLatest);
+      appendToWindow(page.entries);
+      if (page.hasMore && page.entries.length > 0) await fetchNewerEntries(isLatest);
     } else {
       onNewerEntries(page.entries);
       setNewestWindow(createEntryWindow(page));
@@ -119,10 +119,13 @@ export function createTranscriptStore(
     isLive = false;
     // The first catch-up shows entries after one round trip. The second one fetches the entries
     // that were written before the attachment took effect.
-    await Promise.all([connection.getChannel()?.attachTranscript(sessionId), catchUp(isLatest)]);
-    if (isLatest()) await catchUp(isLatest);
+    await Promise.all([
+      connection.getChannel()?.attachTranscript(sessionId),
+      fetchNewerEntries(isLatest),
+    ]);
+    if (isLatest()) await fetchNewerEntries(isLatest);
     if (!isLatest()) return;
-    append(bufferedEntries.splice(0));
+    appendToWindow(bufferedEntries.splice(0));
     isLive = true;
   });
 
@@ -132,12 +135,12 @@ export function createTranscriptStore(
     if (appendTimer === undefined) flushBufferedEntries();
   });
 
-  const unsubscribeFromStatus = connection.subscribeToStatus(({ state, lastHeardAt = 0 }) => {
+  const unsubscribeFromStatus = connection.subscribeToStatus(({ state, lastReceivedAt = 0 }) => {
     if (state === "connected") return;
     pageSize = PAGE_SIZE;
     if (!isLive) return;
     isLive = false;
-    syncedAt$.set(Math.max(lastHeardAt, syncedAt$.peek() ?? 0));
+    syncedAt$.set(Math.max(lastReceivedAt, syncedAt$.peek() ?? 0));
   });
 
   async function loadOlderPage(): Promise<void> {

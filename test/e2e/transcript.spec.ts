@@ -63,7 +63,7 @@ test("answers a request in two taps from launch", async ({ page, server }) => {
     .toEqual([{ inputRequestId: "npm run db:migrate", optionId: "allow" }]);
 });
 
-test("ignores a tap that lands on a request just as it replaces another", async ({
+test("ignores a tap on a request just as it replaces another", async ({
   page,
   server,
   openTranscript,

@@ -1,6 +1,6 @@
 import type { BackgroundRunner } from "@/adapters/background-runner";
 
-export interface FakeBackgroundRunner extends BackgroundRunner {
+interface FakeBackgroundRunner extends BackgroundRunner {
   isKeepAliveRunning(): boolean;
   isPeriodicTaskScheduled(): boolean;
   /** Runs the periodic task as the system would, which is only while it is scheduled. */

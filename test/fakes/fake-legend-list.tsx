@@ -1,7 +1,7 @@
 import { useImperativeHandle } from "react";
 import { FlatList } from "react-native";
 
-/** Stands in for LegendList, which renders no rows without a layout. It never scrolls. */
+/** Replaces LegendList, which renders no rows without a layout. It never scrolls. */
 export function FakeLegendList({ ref, ...props }) {
   useImperativeHandle(ref, () => ({
     getState: () => ({ listen: () => () => {} }),

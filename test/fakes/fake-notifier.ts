@@ -7,12 +7,12 @@ import type {
 } from "@/adapters/notifier";
 import { createEmitter, type Unsubscribe } from "@/lib/emitter";
 
-export interface FakeBanner extends NotificationContent {
+interface FakeBanner extends NotificationContent {
   sessionId: string;
   kind: NotificationKind;
 }
 
-export interface FakeNotifier extends Notifier {
+interface FakeNotifier extends Notifier {
   /** Every `notify` call, oldest first. */
   getNotifications(): FakeBanner[];
   /** The banners that have not been replaced, dismissed or tapped. */

@@ -8,7 +8,7 @@ import { createPageModel } from "../../web/terminal/src/page-model";
 import { getVisibleLines } from "../support/terminal-page";
 
 /** 47 × 30 cells at the default font size. */
-export const FAKE_WEB_VIEW_SIZE = { width: 390, height: 510 };
+const FAKE_WEB_VIEW_SIZE = { width: 390, height: 510 };
 
 /**
  * Runs the real page without its DOM, and renders each visible row as text. A test can find it by

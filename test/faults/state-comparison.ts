@@ -1,18 +1,26 @@
 import { getGridSize } from "@/lib/terminal/grid";
 
+import type { Environment } from "./environment";
 import { getEntries } from "./recording-backend";
 import { FONT_SIZE, VIEW_SIZE } from "./simulated-app";
-import type { World } from "./world";
 
 /** The cursor is on an empty last row. */
 const VISIBLE_LINE_COUNT = getGridSize(VIEW_SIZE, FONT_SIZE).rowCount - 1;
 
 /** Returns what the app shows, and what it should show according to the servers. */
-export function getStates(world: World) {
-  const { server: store, sessionId, transcript, terminal, getTerminalLines } = world.getScreens();
-  const server = world.getActiveServer();
-  const lists = world.servers.map(({ getRegistry }) => getRegistry().getProjectList());
-  const indexes = world.servers.map((other) => world.getStore(other).projects.index$.peek());
+export function getStates(environment: Environment) {
+  const {
+    server: store,
+    sessionId,
+    transcript,
+    terminal,
+    getTerminalLines,
+  } = environment.getScreens();
+  const server = environment.getActiveServer();
+  const lists = environment.servers.map(({ getRegistry }) => getRegistry().getProjectList());
+  const indexes = environment.servers.map((other) =>
+    environment.getStore(other).projects.index$.peek(),
+  );
   const shownEntries = transcript.window$.peek()?.entries ?? [];
   const entries = getEntries(server.getRegistry(), sessionId);
   const firstIndex = transcript.window$.peek()?.hasOlder ? -shownEntries.length : 0;
@@ -25,7 +33,7 @@ export function getStates(world: World) {
       sessions: indexes.map((index) => toRecordsById(index?.sessions.values())),
       transcript: shownEntries.map(({ text }) => text),
       terminalLines: getTerminalLines(),
-      badgeCount: world.phone.adapters.notifier.getBadge(),
+      badgeCount: environment.phone.adapters.notifier.getBadge(),
     },
     expected: {
       connectionState: "connected",

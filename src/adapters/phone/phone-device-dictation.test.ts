@@ -192,7 +192,7 @@ test("reports an interruption and keeps the text", async () => {
   expect(await recording.transcribe()).toBe("Run the");
 });
 
-test("rejects with noSpeech when the recogniser heard nothing", async () => {
+test("rejects with noSpeech when the recogniser detected no speech", async () => {
   const { recording } = await startRecording();
 
   emitErrorAndEnd("no-speech");

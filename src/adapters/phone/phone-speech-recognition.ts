@@ -17,7 +17,7 @@ import { preventScreenLock } from "./phone-screen-lock";
 
 /** Android opens the microphone before the recogniser is ready, so a stalled start must end. */
 export const START_TIMEOUT_MS = 10_000;
-/** A recogniser that has heard nothing since its last result may never report its end. */
+/** A recogniser that has received no speech since its last result may never report its end. */
 export const END_TIMEOUT_MS = 3000;
 /** `volumechange` ranges from -2 to 10, and a value below 0 is inaudible. */
 const MAX_VOLUME = 10;

@@ -13,7 +13,7 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { useStores } from "@/hooks/use-stores";
 import type { DictationStore } from "@/state/dictation-store";
 
-import type { Notice, Remedy } from "./dictation-notices";
+import type { Notice, RecoveryAction } from "./dictation-notices";
 
 interface DictationNoticeProps {
   notice: Notice;
@@ -24,7 +24,7 @@ interface DictationNoticeProps {
 
 /** Says why there is no text yet, and offers the next step. */
 export function DictationNotice({
-  notice: { icon, title, detail, remedy },
+  notice: { icon, title, detail, recoveryAction },
   store,
   canTranscribe,
   onClose,
@@ -33,7 +33,7 @@ export function DictationNotice({
   const isDownloading = useSelector(() => store.state$.get().type === "modelDownloading");
   useAnnouncement(`${title}. ${detail}`);
 
-  const actionByRemedy: Record<Remedy, Action | undefined> = {
+  const buttonByRecoveryAction: Record<RecoveryAction, Action | undefined> = {
     record: { label: "Start", onPress: () => store.startRecording() },
     retry: { label: "Try again", onPress: () => store.startRecording() },
     retryUpload: { label: "Upload again", onPress: store.retryUpload },
@@ -47,7 +47,7 @@ export function DictationNotice({
       ? { label: "Use my server", onPress: () => store.startRecording("server") }
       : undefined,
   };
-  const action = actionByRemedy[remedy];
+  const action = buttonByRecoveryAction[recoveryAction];
 
   return (
     <>
@@ -62,7 +62,7 @@ export function DictationNotice({
       </View>
       <ButtonRow>
         <Button
-          label={remedy === "retryUpload" ? "Discard" : "Close"}
+          label={recoveryAction === "retryUpload" ? "Discard" : "Close"}
           onPress={onClose}
           variant="secondary"
         />

@@ -88,7 +88,7 @@ test("keeps the text when the session refuses it", async () => {
   expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue("Run the tests twice");
 });
 
-test("shows the level meter, the timer and the words heard while it records", async () => {
+test("shows the level meter, the timer and the partial text while it records", async () => {
   await openSheet();
 
   expect(await screen.findByText(DICTATED_TEXT)).toBeOnTheScreen();

@@ -11,13 +11,19 @@ import type { IconSource } from "@/components/ui/icon";
 import { describeError } from "@/lib/client/error-description";
 import type { DictationState } from "@/state/dictation-store";
 
-export type Remedy = "record" | "retry" | "retryUpload" | "openSettings" | "download" | "useServer";
+export type RecoveryAction =
+  | "record"
+  | "retry"
+  | "retryUpload"
+  | "openSettings"
+  | "download"
+  | "useServer";
 
 export interface Notice {
   icon: IconSource;
   title: string;
   detail: string;
-  remedy: Remedy;
+  recoveryAction: RecoveryAction;
 }
 
 const NOTICE_BY_ERROR_CODE: Record<DictationErrorCode, Notice> = {
@@ -25,58 +31,58 @@ const NOTICE_BY_ERROR_CODE: Record<DictationErrorCode, Notice> = {
     icon: MicOff,
     title: "Microphone access is off",
     detail: "Panehop needs the microphone to hear you, and only listens while this sheet is open.",
-    remedy: "openSettings",
+    recoveryAction: "openSettings",
   },
   unsupportedDevice: {
     icon: Smartphone,
     title: "Not available on this phone",
     detail:
       "This phone can't recognise speech by itself, and Panehop never sends your voice to Apple or Google.",
-    remedy: "useServer",
+    recoveryAction: "useServer",
   },
   unsupportedLanguage: {
     icon: Languages,
     title: "Not available in your language",
     detail:
       "This phone can't recognise its language and region by itself, and Panehop never sends your voice to Apple or Google.",
-    remedy: "useServer",
+    recoveryAction: "useServer",
   },
   recognizerDisabled: {
     icon: MicOff,
     title: "Speech recognition is off",
     detail: "Allow speech recognition, and turn on dictation in your phone's keyboard settings.",
-    remedy: "openSettings",
+    recoveryAction: "openSettings",
   },
   recognizerFailed: {
     icon: CircleX,
     title: "Speech recognition stopped",
     detail: "Your phone's speech service had a problem before it heard any words.",
-    remedy: "retry",
+    recoveryAction: "retry",
   },
   modelMissing: {
     icon: Download,
     title: "Download your language",
     detail:
       "Android downloads it once, from your phone's speech provider. Your voice stays on this phone.",
-    remedy: "download",
+    recoveryAction: "download",
   },
   modelDownloadFailed: {
     icon: CircleX,
     title: "The download failed",
     detail: "Check your connection and free space. Your language may not be available offline.",
-    remedy: "download",
+    recoveryAction: "download",
   },
   microphoneUnavailable: {
     icon: MicOff,
     title: "The microphone isn't available",
     detail: "A call or another app may be using it.",
-    remedy: "retry",
+    recoveryAction: "retry",
   },
   noSpeech: {
     icon: MicOff,
     title: "No speech heard",
     detail: "Hold the phone closer and speak again.",
-    remedy: "retry",
+    recoveryAction: "retry",
   },
 };
 
@@ -85,14 +91,14 @@ export function getNotice(state: DictationState): Notice | undefined {
   switch (state.type) {
     case "failed":
       if (state.error instanceof DictationError) return NOTICE_BY_ERROR_CODE[state.error.code];
-      return { ...describeError(state.error), icon: CircleX, remedy: "retry" };
+      return { ...describeError(state.error), icon: CircleX, recoveryAction: "retry" };
     case "uploadFailed": {
       const { title, detail } = describeError(state.error);
       return {
         icon: CloudOff,
         title,
         detail: `${detail}\nYour recording is kept until you discard it.`,
-        remedy: "retryUpload",
+        recoveryAction: "retryUpload",
       };
     }
     case "modelDownloading":
@@ -100,21 +106,21 @@ export function getNotice(state: DictationState): Notice | undefined {
         icon: Download,
         title: "Downloading your language",
         detail: "This can take a few minutes. It continues if you close this sheet.",
-        remedy: "download",
+        recoveryAction: "download",
       };
     case "modelScheduled":
       return {
         icon: Download,
         title: "Android is handling the download",
         detail: "It may wait for Wi-Fi. Try again once it has finished.",
-        remedy: "retry",
+        recoveryAction: "retry",
       };
     case "modelInstalled":
       return {
         icon: CircleCheck,
         title: "Your language is ready",
         detail: "Dictation now works on this phone, also offline.",
-        remedy: "record",
+        recoveryAction: "record",
       };
     default:
       return undefined;

@@ -54,7 +54,7 @@ export function ProjectList({
     projects.toggleCollapsed(projectId);
   }
 
-  function refresh(): Promise<void> {
+  function refreshProjects(): Promise<void> {
     connection.retryNow();
     return projects.refresh();
   }
@@ -95,7 +95,7 @@ export function ProjectList({
         getItemType={(row) => row.type}
         keyExtractor={(row) => row.key}
         ListHeaderComponent={isSearching ? undefined : ListHeader}
-        onRefresh={refresh}
+        onRefresh={refreshProjects}
         renderItem={renderRow}
       />
       {menuSession && (

@@ -76,7 +76,7 @@ test("turns the switches on after permission is granted in the system settings",
   expect(await screen.findAllByRole("switch", { checked: true })).toHaveLength(2);
 });
 
-test("requests permission in place while the system can still ask", async () => {
+test("requests permission on the screen while the system can still ask", async () => {
   const { phone } = await renderSettings();
   returnFromSystemSettings(phone, "undetermined");
 

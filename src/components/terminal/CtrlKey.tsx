@@ -4,7 +4,11 @@ import type { StickyCtrl } from "@/lib/terminal/sticky-ctrl";
 
 import { Key } from "./Key";
 
-const STATE_DESCRIPTIONS = { off: "Off", armed: "On for the next key", locked: "Locked" } as const;
+const STATE_DESCRIPTIONS = {
+  off: "Off",
+  latched: "On for the next key",
+  locked: "Locked",
+} as const;
 
 interface CtrlKeyProps {
   ctrl: StickyCtrl;

@@ -15,7 +15,7 @@ interface KeyProps extends Omit<TouchableProps, "aria-label" | "children" | "onP
   label: string;
   face: string | IconSource;
   onPress: () => void;
-  variant?: "primary" | "secondary" | "armed" | "locked";
+  variant?: "primary" | "secondary" | "latched" | "locked";
   /** Calls `onPress` repeatedly while the key is held. */
   isRepeating?: boolean;
 }
@@ -30,7 +30,7 @@ export function Key({
 }: KeyProps): ReactNode {
   const [isHeld, setIsHeld] = useState(false);
   const repeatPress = useEffectEvent(onPress);
-  const color = variant === "armed" || variant === "locked" ? "textInverse" : "text";
+  const color = variant === "latched" || variant === "locked" ? "textInverse" : "text";
 
   useEffect(() => {
     if (!isHeld) return;
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   },
   primary: { backgroundColor: colors.softFill },
   secondary: { backgroundColor: colors.transparent },
-  armed: { backgroundColor: colors.text },
+  latched: { backgroundColor: colors.text },
   locked: { backgroundColor: colors.info },
   lockMark: {
     position: "absolute",

@@ -81,7 +81,7 @@ describe("key bar", () => {
     await waitFor(() => expect(getSentText()).toContain("\x1b[D".repeat(3)));
   });
 
-  test("tells a screen reader that Ctrl is armed", async () => {
+  test("tells a screen reader that Ctrl is latched", async () => {
     await renderTerminal();
 
     await pressButton("Ctrl");

@@ -16,6 +16,7 @@ import { TextPair } from "@/components/ui/text-pair";
 import { FADE_IN, FADE_OUT } from "@/components/ui/transitions";
 import { colors, sizes, spacing } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useHasElapsed } from "@/hooks/use-has-elapsed";
 import { useNow } from "@/hooks/use-now";
 import { useConnectionState, useServer } from "@/hooks/use-server";
 import type { ConnectionStatus } from "@/lib/client/connection";
@@ -36,28 +37,24 @@ export function TerminalStatus({ terminal }: { terminal: TerminalStore }): React
     <FloatingCard>
       {!isTokenRejected && <ReconnectingRow />}
       {queuedKeyCount > 0 && (
-        <StatusRow
+        <NoticeRow
           detail="They'll be sent when you're back."
           title={`${formatCount(queuedKeyCount, "key")} waiting`}
         >
           <Button label="Discard" onPress={terminal.discardQueuedInput} variant="plainDanger" />
-        </StatusRow>
+        </NoticeRow>
       )}
     </FloatingCard>
   );
 }
 
 function ConnectingCard(): ReactNode {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), CONNECTING_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isVisible = useHasElapsed(CONNECTING_DELAY_MS);
 
   if (!isVisible) return null;
   return (
     <FloatingCard>
-      <StatusRow
+      <NoticeRow
         detail="You can start typing."
         icon={<Spinner color="textSecondary" />}
         title="Connecting…"
@@ -74,19 +71,19 @@ function FloatingCard({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** Takes the place of the key bar, so that it covers none of the last screen. */
+/** Replaces the key bar, so that it covers none of the last screen. */
 export function EndedFooter(): ReactNode {
   const insets = useSafeAreaInsets();
   useAnnouncement("This session has ended");
   return (
     <View style={styles.footer(insets.bottom)}>
-      <StatusRow
+      <NoticeRow
         detail="You can still read and copy its screen."
         icon={<Icon color="textSecondary" source={Power} />}
         title="This session has ended"
       >
         <Button label="Close" onPress={() => router.dismissAll()} variant="plain" />
-      </StatusRow>
+      </NoticeRow>
     </View>
   );
 }
@@ -101,7 +98,7 @@ function ReconnectingRow(): ReactNode {
   useAnnouncement(title);
 
   return (
-    <StatusRow
+    <NoticeRow
       detail={isOnline ? describeRetry(status, now) : "Waiting for a network."}
       icon={
         isOnline ? <Spinner color="warning" /> : <Icon color="textSecondary" source={WifiOff} />
@@ -109,18 +106,18 @@ function ReconnectingRow(): ReactNode {
       title={title}
     >
       <Button label="Retry" onPress={connection.retryNow} variant="plain" />
-    </StatusRow>
+    </NoticeRow>
   );
 }
 
-interface StatusRowProps {
+interface NoticeRowProps {
   icon?: ReactNode;
   title: string;
   detail: string;
   children?: ReactNode;
 }
 
-function StatusRow({ icon, title, detail, children }: StatusRowProps): ReactNode {
+function NoticeRow({ icon, title, detail, children }: NoticeRowProps): ReactNode {
   return (
     <View style={styles.row}>
       {icon}
@@ -130,15 +127,16 @@ function StatusRow({ icon, title, detail, children }: StatusRowProps): ReactNode
   );
 }
 
-function describeRetry({ lastHeardAt, nextRetryAt }: ConnectionStatus, now: number): string {
+function describeRetry({ lastReceivedAt, nextRetryAt }: ConnectionStatus, now: number): string {
   const retry =
     nextRetryAt === undefined
       ? "Trying now."
       : `Next try in ${Math.max(1, Math.floor((nextRetryAt - now) / 1000))} s.`;
-  if (lastHeardAt === undefined) return retry;
-  const secondCount = Math.max(1, Math.round((now - lastHeardAt) / 1000));
-  const lastHeard = secondCount <= 60 ? `${secondCount} s ago` : formatTimeAgo(lastHeardAt, now);
-  return `Last heard ${lastHeard}. ${retry}`;
+  if (lastReceivedAt === undefined) return retry;
+  const secondCount = Math.max(1, Math.round((now - lastReceivedAt) / 1000));
+  const elapsedTime =
+    secondCount <= 60 ? `${secondCount} s ago` : formatTimeAgo(lastReceivedAt, now);
+  return `Last heard ${elapsedTime}. ${retry}`;
 }
 
 const styles = StyleSheet.create({

@@ -9,7 +9,7 @@ import { sizes } from "@/constants/theme";
 import { useIsConnected } from "@/hooks/use-server";
 import type { TranscriptStore } from "@/state/transcript-store";
 
-/** Stands in for the entries that precede the first row. */
+/** The placeholder for the entries that precede the first row. */
 export function OlderEntriesHeader({ transcript }: { transcript: TranscriptStore }): ReactNode {
   const isConnected = useIsConnected();
   const window = useSelector(transcript.window$.get);

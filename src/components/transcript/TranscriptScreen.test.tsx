@@ -61,7 +61,7 @@ describe("states", () => {
     expect(await screen.findByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
   });
 
-  test("invites a first message when there are no entries", async () => {
+  test("shows the empty state when there are no entries", async () => {
     await renderProjects({ entryCount: 0 });
 
     await pressButton(SESSION_ROW_NAME);

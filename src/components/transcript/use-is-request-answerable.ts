@@ -4,7 +4,7 @@ import { INPUT_PROTECTION_MS } from "@/constants/input-protection";
 
 /**
  * Returns false for a moment after one input request succeeds another, because a tap in that moment
- * was aimed at the previous request.
+ * was intended for the previous request.
  */
 export function useIsRequestAnswerable(inputRequestId: string | undefined): boolean {
   const [answerableId, setAnswerableId] = useState(inputRequestId);

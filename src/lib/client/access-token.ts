@@ -1,4 +1,4 @@
-export type AccessTokenResult = { token: string } | { error: string };
+type AccessTokenResult = { token: string } | { error: string };
 
 const MAX_TOKEN_LENGTH = 2000;
 

@@ -2,7 +2,7 @@ import ipaddr from "ipaddr.js";
 
 import { PRIVATE_ADDRESS_RANGES, PRIVATE_HOST_SUFFIXES } from "./private-hosts";
 
-export type BaseUrlResult = { baseUrl: string } | { error: string };
+type BaseUrlResult = { baseUrl: string } | { error: string };
 
 const MAX_ADDRESS_LENGTH = 2000;
 const EXAMPLE = "such as https://dev.example.com or http://192.168.1.20:8787";

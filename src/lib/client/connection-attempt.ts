@@ -45,7 +45,7 @@ export function startConnectionAttempt(
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
 
   if (options.isServerVerified) void Promise.resolve().then(openChannel);
-  else void updateHealth().then((error) => (error ? fail(error) : openChannel()));
+  else void updateHealth().then((error) => (error ? failAttempt(error) : openChannel()));
 
   function isRunning(): boolean {
     return phase === "opening" || phase === "open";
@@ -85,13 +85,14 @@ export function startConnectionAttempt(
     // The server may have been upgraded while it was unreachable. Any other error here says
     // nothing about the open channel, and the previous health response stays in use.
     void updateHealth().then((error) => {
-      if (error?.code === "unsupportedProtocol" || error?.code === "unauthorized") fail(error);
+      if (error?.code === "unsupportedProtocol" || error?.code === "unauthorized")
+        failAttempt(error);
     });
   }
 
   function handleClose(error: ApiError): void {
     const hasOpened = phase === "open";
-    fail(error);
+    failAttempt(error);
     if (hasOpened || error.code === "unauthorized") return;
     // A proxy's 401 reaches a WebSocket as a bare transport error.
     void updateHealth().then((healthError) => {
@@ -101,14 +102,14 @@ export function startConnectionAttempt(
 
   function recordActivity(): void {
     options.onActivity();
-    // The answer to a ping may be queued behind other packets, which show that the link is alive.
+    // The answer to a ping may be queued behind other packets, which show that the link works.
     if (probeTimer !== undefined) restartProbeTimer();
   }
 
   function restartProbeTimer(): void {
     clearTimeout(probeTimer);
     probeTimer = setTimeout(
-      () => fail(createTimeoutError("Ping", PROBE_TIMEOUT_MS)),
+      () => failAttempt(createTimeoutError("Ping", PROBE_TIMEOUT_MS)),
       PROBE_TIMEOUT_MS,
     );
   }
@@ -118,17 +119,17 @@ export function startConnectionAttempt(
     probeTimer = undefined;
   }
 
-  function end(finalPhase: "failed" | "cancelled"): void {
+  function endAttempt(finalPhase: "failed" | "cancelled"): void {
     phase = finalPhase;
     stopProbeTimer();
     channel?.close();
     channel = undefined;
   }
 
-  function fail(error: ApiError): void {
+  function failAttempt(error: ApiError): void {
     if (!isRunning()) return;
     const isProbeFailure = probeTimer !== undefined && error.code !== "unauthorized";
-    end("failed");
+    endAttempt("failed");
     if (isProbeFailure) options.onProbeFailure(error);
     else options.onFailure(error);
   }
@@ -139,8 +140,8 @@ export function startConnectionAttempt(
     probe() {
       if (!channel || phase !== "open" || probeTimer !== undefined) return;
       restartProbeTimer();
-      channel.ping().then(stopProbeTimer, (error: unknown) => fail(toApiError(error)));
+      channel.ping().then(stopProbeTimer, (error: unknown) => failAttempt(toApiError(error)));
     },
-    cancel: () => end("cancelled"),
+    cancel: () => endAttempt("cancelled"),
   };
 }

@@ -147,14 +147,14 @@ describe("retrying", () => {
     expect(network.state.handshakeTimes).toHaveLength(2);
   });
 
-  test("reports when the server was last heard", async () => {
+  test("reports when the last packet was received", async () => {
     const { network, connection } = await createConnectedFixture();
     const connectedAt = Date.now();
     await advanceTime(5000);
 
     network.resetChannels();
 
-    expect(connection.getStatus().lastHeardAt).toBe(connectedAt);
+    expect(connection.getStatus().lastReceivedAt).toBe(connectedAt);
   });
 });
 

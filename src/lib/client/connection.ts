@@ -23,7 +23,7 @@ export interface ConnectionStatus {
   /** Epoch ms. Undefined while an attempt is running or there is no network. */
   nextRetryAt?: number;
   /** Epoch ms of the last packet from the server, as of the last change of status. */
-  lastHeardAt?: number;
+  lastReceivedAt?: number;
 }
 
 export interface Connection {
@@ -64,10 +64,10 @@ export function createConnection(api: ServerApi): Connection {
   let retryCount = 0;
   /** Undefined until the first report. */
   let isNetworkAvailable: boolean | undefined;
-  let lastHeardAt: number | undefined;
+  let lastReceivedAt: number | undefined;
 
   function setStatus(next: ConnectionStatus): void {
-    status = { health: status.health, lastHeardAt, ...next };
+    status = { health: status.health, lastReceivedAt, ...next };
     statusEmitter.emit(status);
   }
 
@@ -81,14 +81,14 @@ export function createConnection(api: ServerApi): Connection {
     attempt = undefined;
   }
 
-  function connect(state: "connecting" | "reconnecting", error?: ApiError): void {
+  function startAttempt(state: "connecting" | "reconnecting", error?: ApiError): void {
     cancelWork();
     attempt = startConnectionAttempt(api, {
       isServerVerified: status.health !== undefined && !isAddressError(error),
       onChannel: channelEmitter.emit,
       onEvent: eventEmitter.emit,
       onActivity() {
-        lastHeardAt = Date.now();
+        lastReceivedAt = Date.now();
       },
       onHealth: (health) => setStatus({ ...status, health }),
       onOpen() {
@@ -97,7 +97,7 @@ export function createConnection(api: ServerApi): Connection {
       },
       onFailure: handleFailure,
       // A probe follows a user's action, so its failure is retried without the first delay.
-      onProbeFailure: (probeError) => connect("reconnecting", probeError),
+      onProbeFailure: (probeError) => startAttempt("reconnecting", probeError),
       onDiagnosis(cause) {
         if (cause.code === "unauthorized") handleFailure(cause);
         else setStatus({ ...status, error: cause });
@@ -113,13 +113,13 @@ export function createConnection(api: ServerApi): Connection {
     }
     if (isNetworkAvailable === false) return setStatus({ state: "reconnecting", error });
     const delayMs = getRetryDelayMs(retryCount++);
-    retryTimer = setTimeout(() => connect("reconnecting", status.error), delayMs);
+    retryTimer = setTimeout(() => startAttempt("reconnecting", status.error), delayMs);
     setStatus({ state: "reconnecting", error, nextRetryAt: Date.now() + delayMs });
   }
 
   function retryNow(): void {
     if (status.state === "connected") attempt?.probe();
-    else if (isStarted() && !attempt?.isRunning()) connect("reconnecting", status.error);
+    else if (isStarted() && !attempt?.isRunning()) startAttempt("reconnecting", status.error);
   }
 
   function waitForNetwork(): void {
@@ -137,7 +137,7 @@ export function createConnection(api: ServerApi): Connection {
       if (isStarted()) return;
       retryCount = 0;
       if (isNetworkAvailable === false) waitForNetwork();
-      else connect("connecting");
+      else startAttempt("connecting");
     },
     stop() {
       cancelWork();
@@ -152,7 +152,7 @@ export function createConnection(api: ServerApi): Connection {
       if (isFirstReport) return retryNow();
       // The old socket is bound to the previous network, and a probe would take seconds to fail.
       retryCount = 0;
-      connect(status.state === "connecting" ? "connecting" : "reconnecting");
+      startAttempt(status.state === "connecting" ? "connecting" : "reconnecting");
     },
     reportError(error) {
       if (hasErrorCode(error, "unauthorized")) handleFailure(error);

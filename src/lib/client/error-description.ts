@@ -1,6 +1,6 @@
 import { ApiError, type ApiErrorCode } from "@/lib/protocol/api-error";
 
-export interface ErrorDescription {
+interface ErrorDescription {
   title: string;
   detail: string;
 }

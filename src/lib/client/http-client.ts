@@ -24,7 +24,7 @@ export interface HttpRequest {
 }
 
 /** Resolves to the parsed body of a 2xx response. */
-export type SendRequest = (request: HttpRequest) => Promise<unknown>;
+type SendRequest = (request: HttpRequest) => Promise<unknown>;
 
 interface HttpClientOptions {
   baseUrl: string;
@@ -50,7 +50,7 @@ export function createHttpClient({ baseUrl, readToken, fetch }: HttpClientOption
     const controller = new AbortController();
     let timer: ReturnType<typeof setTimeout> | undefined;
     // axios's own timeout only aborts. On Android, expo/fetch never settles the read of a body
-    // that is aborted or cut off, so the request would stay pending for ever.
+    // that is aborted or cut off, so the request would never settle.
     const timeout = new Promise<never>((_resolve, reject) => {
       timer = setTimeout(() => {
         reject(createTimeoutError(`${method} ${path}`, timeoutMs));

@@ -7,7 +7,7 @@ const TARGET_PART_DURATION_MS = 1200;
 
 /**
  * Sends long input in parts, one at a time. In one message, a large paste on a slow link would
- * block pings until the connection was declared dead, and be sent again without end.
+ * block pings until the connection timed out, and be resent indefinitely.
  */
 export function createInputSender(
   sendMessage: (message: InputMessage) => Promise<void>,

@@ -26,7 +26,7 @@ import { openSocketChannel } from "./socket-channel";
 const MIN_UPLOAD_BYTES_PER_MS = 4;
 const TRANSCRIPTION_TIMEOUT_MS = 60_000;
 
-export interface NetworkServerApiOptions {
+interface NetworkServerApiOptions {
   /** The result of `parseBaseUrl`. */
   baseUrl: string;
   /** Called for every request. Resolves to null if the keychain has no token. */

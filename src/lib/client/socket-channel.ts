@@ -49,11 +49,11 @@ export function openSocketChannel(options: SocketChannelOptions): ServerChannel 
     createRequest,
     sendRequest,
     createError: (body) => createServerError(body, token),
-    onProtocolError: (message) => fail(new ApiError("invalidResponse", message)),
+    onProtocolError: (message) => failChannel(new ApiError("invalidResponse", message)),
   });
   // The Manager's own timeout does not cover the Socket.IO handshake that follows the transport's.
   const handshakeTimer = setTimeout(
-    () => fail(createTimeoutError("Socket handshake", REQUEST_TIMEOUT_MS)),
+    () => failChannel(createTimeoutError("Socket handshake", REQUEST_TIMEOUT_MS)),
     REQUEST_TIMEOUT_MS,
   );
 
@@ -66,9 +66,9 @@ export function openSocketChannel(options: SocketChannelOptions): ServerChannel 
   });
   socket.on("connect_error", (error) => {
     const body = errorBodySchema.safeParse("data" in error ? error.data : undefined).data;
-    fail(body ? createServerError(body, token) : createNetworkError());
+    failChannel(body ? createServerError(body, token) : createNetworkError());
   });
-  socket.on("disconnect", () => fail(createNetworkError()));
+  socket.on("disconnect", () => failChannel(createNetworkError()));
   for (const type of SERVER_EVENT_NAMES) {
     socket.on(type, (payload: object) => {
       const result = serverEventSchema.safeParse({ ...payload, type });
@@ -77,10 +77,10 @@ export function openSocketChannel(options: SocketChannelOptions): ServerChannel 
     });
   }
   readToken()
-    .then(connect)
-    .catch((error: unknown) => fail(toApiError(error)));
+    .then(connectSocket)
+    .catch((error: unknown) => failChannel(toApiError(error)));
 
-  function connect(storedToken: string): void {
+  function connectSocket(storedToken: string): void {
     if (closeError) return;
     token = storedToken;
     socket.io.opts.extraHeaders = { Authorization: `Bearer ${token}` };
@@ -110,16 +110,16 @@ export function openSocketChannel(options: SocketChannelOptions): ServerChannel 
     });
   }
 
-  function close(error: ApiError): void {
+  function closeChannel(error: ApiError): void {
     closeError = error;
     clearTimeout(handshakeTimer);
     socket.off().disconnect();
     for (const reject of pendingRejections) reject(error);
   }
 
-  function fail(error: ApiError): void {
+  function failChannel(error: ApiError): void {
     if (closeError) return;
-    close(error);
+    closeChannel(error);
     listener.onClose(error);
   }
 
@@ -130,6 +130,6 @@ export function openSocketChannel(options: SocketChannelOptions): ServerChannel 
       socket.emit(EVENTS.transcriptDetach, { sessionId });
     },
     attachTerminal: terminal.attach,
-    close: () => close(closeError ?? createNetworkError()),
+    close: () => closeChannel(closeError ?? createNetworkError()),
   };
 }

@@ -36,7 +36,7 @@ interface SocketTerminalOptions {
   onProtocolError(message: string): void;
 }
 
-export interface SocketTerminal {
+interface SocketTerminal {
   attach: ServerChannel["attachTerminal"];
   /** Returns the attach request made so far, if any. Later requests are sent as events. */
   takeHandshakeRequest(): AttachMessage | undefined;

@@ -7,7 +7,7 @@ import type { Backend } from "./backend";
 import { createRequestCache } from "./request-cache";
 import type { SessionRegistry } from "./session-registry";
 
-export interface AgentControl {
+interface AgentControl {
   sendReply(sessionId: string, request: ReplyRequest): Promise<void>;
   sendAnswer(sessionId: string, request: AnswerRequest): Promise<void>;
   interruptSession(sessionId: string): Promise<void>;
@@ -20,7 +20,10 @@ export function createAgentControl(registry: SessionRegistry, backend: Backend):
   const runReplyOnce = createRequestCache<void>();
 
   /** `task` sees the session as the previous task left it. */
-  async function run(sessionId: string, task: (session: Session) => Promise<void>): Promise<void> {
+  async function enqueueAgentTask(
+    sessionId: string,
+    task: (session: Session) => Promise<void>,
+  ): Promise<void> {
     if (registry.getSession(sessionId).kind !== "agent") {
       throw new ApiError("conflict", `session "${sessionId}" is not an agent session`);
     }
@@ -32,7 +35,7 @@ export function createAgentControl(registry: SessionRegistry, backend: Backend):
   return {
     sendReply: (sessionId, request) =>
       runReplyOnce(JSON.stringify([sessionId, request.requestId]), () =>
-        run(sessionId, async ({ inputRequest }) => {
+        enqueueAgentTask(sessionId, async ({ inputRequest }) => {
           // The app shows these two messages to the user.
           if (inputRequest?.requiresTerminal) {
             throw new ApiError("conflict", "Answer the agent's question in the terminal first.");
@@ -44,7 +47,7 @@ export function createAgentControl(registry: SessionRegistry, backend: Backend):
         }),
       ),
     sendAnswer: (sessionId, request) =>
-      run(sessionId, async ({ inputRequest }) => {
+      enqueueAgentTask(sessionId, async ({ inputRequest }) => {
         const { inputRequestId, optionId } = request;
         if (inputRequest?.id !== inputRequestId) {
           throw new ApiError("conflict", `input request "${inputRequestId}" is not pending`);
@@ -59,7 +62,7 @@ export function createAgentControl(registry: SessionRegistry, backend: Backend):
         }
       }),
     interruptSession: (sessionId) =>
-      run(sessionId, async ({ status }) => {
+      enqueueAgentTask(sessionId, async ({ status }) => {
         if (status === "running" || status === "needsInput") {
           await backend.interruptSession(sessionId);
         }

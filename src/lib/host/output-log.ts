@@ -4,7 +4,7 @@ export const MAX_RESUMABLE_BYTES = 256 * 1024;
 const INITIAL_OFFSET_PER_MS = 1000;
 
 /** The most recent bytes of one terminal's output stream. */
-export interface OutputLog {
+interface OutputLog {
   getEndOffset(): number;
   append(data: Uint8Array): void;
   /** Returns the bytes after `offset`, or undefined if the log does not have all of them. */

@@ -2,7 +2,7 @@ import { createLruMap } from "@/lib/lru-map";
 
 export const MAX_REQUEST_ID_COUNT = 10_000;
 
-export type RunOnce<Result> = (key: string, task: () => Promise<Result>) => Promise<Result>;
+type RunOnce<Result> = (key: string, task: () => Promise<Result>) => Promise<Result>;
 
 /** A repeated key shares the first call's result, also while it is pending. A failure is retried. */
 export function createRequestCache<Result>(): RunOnce<Result> {

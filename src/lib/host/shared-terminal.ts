@@ -61,7 +61,7 @@ export function createSharedTerminal(
     return Array.from(viewers.values()).filter((viewer) => viewer.state === state);
   }
 
-  function run(task: (terminal: BackendTerminal) => Promise<void>): Promise<void> {
+  function runTask(task: (terminal: BackendTerminal) => Promise<void>): Promise<void> {
     return enqueue(async () => {
       if (isClosed) throw new ApiError("notFound", "the terminal is closed");
       backendTerminal ??= await openTerminal(listener);
@@ -98,7 +98,7 @@ export function createSharedTerminal(
     });
   }
 
-  async function takeSize(terminal: BackendTerminal, viewer: Viewer): Promise<void> {
+  async function acquireSize(terminal: BackendTerminal, viewer: Viewer): Promise<void> {
     if (!viewers.has(viewer.inputStreamId)) return;
     sizeOwnerId = viewer.inputStreamId;
     await terminal.setSize(viewer.size);
@@ -107,7 +107,7 @@ export function createSharedTerminal(
   async function transferSize(terminal: BackendTerminal): Promise<void> {
     if (sizeOwnerId === undefined || viewers.has(sizeOwnerId)) return;
     const newestViewer = Array.from(viewers.values()).pop();
-    if (newestViewer) return takeSize(terminal, newestViewer);
+    if (newestViewer) return acquireSize(terminal, newestViewer);
     sizeOwnerId = undefined;
     await terminal.releaseSize();
   }
@@ -119,8 +119,8 @@ export function createSharedTerminal(
       // Attaching again for a snapshot must not take the size from a desktop client.
       const isSizeUnchanged = isSameSize(viewers.get(viewer.inputStreamId)?.size, viewer.size);
       viewers.set(viewer.inputStreamId, viewer);
-      return run(async (terminal) => {
-        if (!isSizeUnchanged) await takeSize(terminal, viewer);
+      return runTask(async (terminal) => {
+        if (!isSizeUnchanged) await acquireSize(terminal, viewer);
         if (viewers.get(viewer.inputStreamId) !== viewer) return;
         const data = offset === undefined ? undefined : log.read(offset);
         viewer.state = data ? "live" : "stale";
@@ -134,12 +134,12 @@ export function createSharedTerminal(
     },
     resize(viewer, size) {
       viewer.size = size;
-      runInBackground((terminal) => takeSize(terminal, viewer));
+      runInBackground((terminal) => acquireSize(terminal, viewer));
     },
     runInput: (viewer, write) =>
-      run(async (terminal) => {
+      runTask(async (terminal) => {
         const hasSize = sizeOwnerId === viewer.inputStreamId && isSameSize(screenSize, viewer.size);
-        if (!hasSize) await takeSize(terminal, viewer);
+        if (!hasSize) await acquireSize(terminal, viewer);
         await write(terminal);
       }),
     close() {

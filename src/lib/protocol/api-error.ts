@@ -12,7 +12,7 @@ export type ServerErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
 type HttpErrorStatus = (typeof HTTP_STATUS_BY_ERROR_CODE)[ServerErrorCode];
 
 /** The error codes that only a client produces. */
-export type ClientErrorCode =
+type ClientErrorCode =
   | "network"
   | "timeout"
   | "redirect"

@@ -43,7 +43,7 @@ export interface TerminalSnapshot extends TerminalSize {
   historyCursor?: number;
 }
 
-export interface TerminalOutput {
+interface TerminalOutput {
   type: "output";
   /** The position in the session's output stream just after `data`. */
   offset: number;

@@ -23,9 +23,9 @@ interface FieldState {
 export interface InputField {
   /** The value that the native text field should hold. */
   getValue(): string;
-  /** Takes the native field's new value, and returns the input that it stands for. */
+  /** Takes the native field's new value, and returns the input that it represents. */
   applyChange(value: string): Pick<TerminalInput, "kind" | "data">;
-  /** Forgets the typed text, after input that the field did not see changed the line. */
+  /** Clears the typed text, after input from another source has changed the line. */
   reset(): void;
 }
 

@@ -9,7 +9,7 @@ const SUBMIT_KEYS = ["\r", "\x03"];
 /** Tab, the arrows, and Ctrl-A, E, K, U and W. */
 // oxlint-disable-next-line no-control-regex
 const EDIT_PATTERN = /^(?:[\t\x01\x05\x0b\x15\x17]|\x1b[[O][A-D])$/;
-/** Stands for the unknown effect of a key. It matches no cell of a screen. */
+/** Represents the unknown effect of a key. It matches no cell of a screen. */
 const UNKNOWN_CELL = "\0";
 
 /**

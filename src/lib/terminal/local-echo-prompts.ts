@@ -6,9 +6,9 @@ const SHELL_PROMPT_PATTERN = /(?:[$#❯»λ]|(?:^|\D)%|\S>) $|^➜ .* $/;
 const ECHO_COMMAND_PATTERN = /\bstty |\bread +-/;
 const MAX_PROMPT_COUNT = 32;
 
-/** Remembers the shell prompts at which keys have echoed. */
-export interface PromptHistory {
-  /** True if the cursor is directly after a remembered prompt, which a line editor has printed. */
+/** Records the shell prompts at which keys have echoed. */
+interface PromptHistory {
+  /** True if the cursor is directly after a recorded prompt, which a line editor has printed. */
   isAtTrustedPrompt(line: CursorLine): boolean;
   /**
    * True if an echo on `line` comes from a program that reads the line. Otherwise it may come from
@@ -19,7 +19,7 @@ export interface PromptHistory {
   getPromptLength(line: CursorLine): number;
   /** `line` is the line as it was before the echo. */
   recordEcho(line: CursorLine): void;
-  /** Forgets every prompt if `text` holds a command that can turn echo off. */
+  /** Removes every prompt if `text` holds a command that can turn echo off. */
   inspectCommand(text: string): void;
   clear(): void;
 }

@@ -3,7 +3,7 @@ import type { IBufferCell, Terminal } from "@xterm/headless";
 const BRACKETED_PASTE_MODE = 2004;
 /** Rows read on each side of the cursor. The limit keeps a flood without line breaks cheap. */
 const MAX_WRAPPED_ROW_COUNT = 8;
-/** Stands for a character that is in the buffer but cannot be seen. It matches no key. */
+/** Represents a character that is in the buffer but cannot be seen. It matches no key. */
 const CONCEALED_CELL = "\ufffd";
 const BRIGHT_BLACK_INDEX = 8;
 const FIRST_GREY_INDEX = 232;

@@ -39,7 +39,7 @@ interface PendingKey extends Key {
   sentAt?: number;
 }
 
-/** Stands for the cause of a change that no pending key explains. */
+/** Represents the cause of a change that no pending key explains. */
 const UNEXPLAINED_EDIT: PendingKey = { ...UNKNOWN_KEY, kind: "edit" };
 
 /** The line that will receive the first pending key, and is expected to echo it. */
@@ -58,7 +58,7 @@ export function createLocalEcho(initialLine: CursorLine, onExpire: () => void): 
   /** The screen at the last key or confirmed echo. A pending Enter cannot have run before it. */
   let inputLine = line;
   let echoingLine: EchoingLine | undefined;
-  /** An unknown key stands for input that may have been sent and is not in this list. */
+  /** An unknown key represents input that may have been sent and is not in this list. */
   let pendingKeys: PendingKey[] = [UNKNOWN_KEY];
   let linkRoundTripMs = 0;
   let expiryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -76,7 +76,7 @@ export function createLocalEcho(initialLine: CursorLine, onExpire: () => void): 
     baseline = line;
   }
 
-  function forgetPosition(): void {
+  function resetPosition(): void {
     stopPredicting();
     pendingKeys = [UNKNOWN_KEY, ...pendingKeys.slice(-MAX_PENDING_KEY_COUNT)];
   }
@@ -126,10 +126,10 @@ export function createLocalEcho(initialLine: CursorLine, onExpire: () => void): 
 
   function updateExpiryTimer(): void {
     if (!echoingLine || listStates(echoingLine).length === 1) return clearExpiryTimer();
-    expiryTimer ??= setTimeout(expire, getEchoTimeoutMs());
+    expiryTimer ??= setTimeout(expirePrediction, getEchoTimeoutMs());
   }
 
-  function expire(): void {
+  function expirePrediction(): void {
     expiryTimer = undefined;
     stopPredicting();
     onExpire();
@@ -146,7 +146,7 @@ export function createLocalEcho(initialLine: CursorLine, onExpire: () => void): 
       inputLine = line;
       pendingKeys.push(...keys.map((key) => ({ ...key, sentAt: Date.now() })));
       if (data.length > MAX_PENDING_KEY_COUNT || pendingKeys.length > MAX_PENDING_KEY_COUNT) {
-        forgetPosition();
+        resetPosition();
       }
       if (keys.some(({ kind }) => kind === "submit")) {
         const typedCells = pendingKeys.flatMap(({ cells }) => cells);
@@ -163,7 +163,7 @@ export function createLocalEcho(initialLine: CursorLine, onExpire: () => void): 
     },
     recordSnapshot(next) {
       line = next;
-      forgetPosition();
+      resetPosition();
       updateExpiryTimer();
     },
     getPrediction() {

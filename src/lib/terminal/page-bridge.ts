@@ -18,11 +18,11 @@ export interface PageBridge {
 export function createPageBridge(postMessage: (message: string) => void): PageBridge {
   const unrenderedFrames = new Map<number, () => void>();
   /** Undefined from the time that the page is ready until the bridge is closed. */
-  let heldCommands: PageCommand[] | undefined = [];
+  let pendingCommands: PageCommand[] | undefined = [];
   let nextFrameId = 1;
 
   function sendCommand(command: PageCommand): void {
-    if (heldCommands) heldCommands.push(command);
+    if (pendingCommands) pendingCommands.push(command);
     else postMessage(JSON.stringify(command));
   }
 
@@ -37,8 +37,8 @@ export function createPageBridge(postMessage: (message: string) => void): PageBr
     receiveMessage(message) {
       const event = parsePageEvent(message);
       if (event.type === "ready") {
-        const commands = heldCommands ?? [];
-        heldCommands = undefined;
+        const commands = pendingCommands ?? [];
+        pendingCommands = undefined;
         for (const command of commands) sendCommand(command);
       } else if (event.type === "rendered") {
         unrenderedFrames.get(event.frameId)?.();
@@ -47,7 +47,7 @@ export function createPageBridge(postMessage: (message: string) => void): PageBr
       return event;
     },
     close() {
-      heldCommands = [];
+      pendingCommands = [];
       for (const resolve of unrenderedFrames.values()) resolve();
       unrenderedFrames.clear();
     },

@@ -3,7 +3,7 @@ import { createEmitter, type Unsubscribe } from "@/lib/emitter";
 /** Longer than the platforms' 300 ms, because a thumb on a small key is slower. */
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
-export type CtrlState = "off" | "armed" | "locked";
+type CtrlState = "off" | "latched" | "locked";
 
 export interface StickyCtrl {
   getState: () => CtrlState;
@@ -19,7 +19,7 @@ export interface StickyCtrl {
 export function createStickyCtrl(): StickyCtrl {
   const changes = createEmitter();
   let state: CtrlState = "off";
-  let armedAt = 0;
+  let latchedAt = 0;
 
   function setState(nextState: CtrlState): void {
     state = nextState;
@@ -31,16 +31,16 @@ export function createStickyCtrl(): StickyCtrl {
     subscribe: changes.subscribe,
     handleTap() {
       if (state === "off") {
-        armedAt = Date.now();
-        return setState("armed");
+        latchedAt = Date.now();
+        return setState("latched");
       }
-      const isDoubleTap = state === "armed" && Date.now() - armedAt <= DOUBLE_TAP_INTERVAL_MS;
+      const isDoubleTap = state === "latched" && Date.now() - latchedAt <= DOUBLE_TAP_INTERVAL_MS;
       setState(isDoubleTap ? "locked" : "off");
     },
     lock: () => setState("locked"),
     consumeModifier() {
       const isActive = state !== "off";
-      if (state === "armed") setState("off");
+      if (state === "latched") setState("off");
       return isActive;
     },
   };

@@ -13,7 +13,7 @@ import {
 import type { InputQueue } from "./input-queue";
 
 /** An unanswered request starts a probe after this time. With the probe's timeout, under 5 s. */
-export const PROBE_DELAY_MS = 1500;
+const PROBE_DELAY_MS = 1500;
 /** Bounds memory if the server has no flow control. Beyond it, output is skipped for a snapshot. */
 export const MAX_UNRENDERED_BYTES = 8_000_000;
 /** Longer input takes time to transmit, so its acknowledgement does not measure the round trip. */

@@ -150,7 +150,7 @@ describe("output", () => {
     expect(frames.map(({ type }) => type)).toEqual(["snapshot", "snapshot"]);
   });
 
-  test("skips to a snapshot when a server without flow control outruns rendering", async () => {
+  test("skips to a snapshot when a server without flow control sends faster than the page renders", async () => {
     const pendingRenders = [];
     const { server, frames } = await createLiveFixture({
       render: () => new Promise((resolve) => pendingRenders.push(resolve)),
@@ -195,7 +195,7 @@ describe("input", () => {
     expect(link.getStatus().state).toBe("reconnecting");
   });
 
-  test("raises no false alarm while typing at 800 ms", async () => {
+  test("does not reconnect while typing at 800 ms", async () => {
     const { network, link } = await createLiveFixture();
 
     for (let index = 0; index < 100; index++) {

@@ -15,7 +15,7 @@ const MAX_LIVE_INPUT_BYTES = MAX_TEXT_BYTES + MAX_INPUT_QUEUE_BYTES;
 /** The weight of a new sample. A higher one follows a change of network sooner, but jitters. */
 const ROUND_TRIP_SAMPLE_WEIGHT = 0.25;
 
-export type TerminalLinkState = "detached" | "attaching" | "live" | "reconnecting" | "ended";
+type TerminalLinkState = "detached" | "attaching" | "live" | "reconnecting" | "ended";
 export type InputResult = "accepted" | "queueFull" | "tooLarge" | "ended";
 
 export interface TerminalLinkStatus {
@@ -25,7 +25,7 @@ export interface TerminalLinkStatus {
   roundTripMs?: number;
 }
 
-export interface TerminalLinkOptions {
+interface TerminalLinkOptions {
   connection: Connection;
   sessionId: string;
   inputStreamId: string;
@@ -51,7 +51,7 @@ export interface TerminalLink {
   requestSnapshot(): void;
 }
 
-/** One session's terminal, kept alive across the channels of a connection. */
+/** One session's terminal, kept attached across the channels of a connection. */
 export function createTerminalLink(options: TerminalLinkOptions): TerminalLink {
   const { connection, sessionId, inputStreamId, onFrame, onInputLost } = options;
   const statusEmitter = createEmitter<TerminalLinkStatus>();
@@ -117,7 +117,7 @@ export function createTerminalLink(options: TerminalLinkOptions): TerminalLink {
   }
 
   function handleAttachmentError(error: unknown): void {
-    if (hasErrorCode(error, "notFound")) return leave("ended");
+    if (hasErrorCode(error, "notFound")) return stopLink("ended");
     stopAttachment();
     retryTimer = setTimeout(startAttachment, getRetryDelayMs(retryCount++));
     updateStatus({ state: "reconnecting" });
@@ -130,7 +130,7 @@ export function createTerminalLink(options: TerminalLinkOptions): TerminalLink {
     updateStatus({ state: "reconnecting" });
   }
 
-  function leave(state: "detached" | "ended"): void {
+  function stopLink(state: "detached" | "ended"): void {
     stopAttachment();
     for (const unsubscribe of subscriptions) unsubscribe();
     subscriptions = [];
@@ -158,7 +158,8 @@ export function createTerminalLink(options: TerminalLinkOptions): TerminalLink {
         connection.subscribeToChannels(startAttachment),
         connection.subscribeToStatus(handleConnectionStatus),
         connection.subscribeToEvents((event) => {
-          if (event.type === EVENTS.sessionRemoved && event.sessionId === sessionId) leave("ended");
+          if (event.type === EVENTS.sessionRemoved && event.sessionId === sessionId)
+            stopLink("ended");
         }),
       ];
       const isReachable = ["connected", "connecting"].includes(connection.getStatus().state);
@@ -166,7 +167,7 @@ export function createTerminalLink(options: TerminalLinkOptions): TerminalLink {
       updateStatus({ state: isReachable ? "attaching" : "reconnecting" });
     },
     detach() {
-      if (isAttached()) leave("detached");
+      if (isAttached()) stopLink("detached");
     },
     resize,
     sendInput(kind, data) {

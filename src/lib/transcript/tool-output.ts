@@ -1,6 +1,6 @@
 export type DiffLineKind = "added" | "removed" | "header" | "context";
 
-export interface DiffLine {
+interface DiffLine {
   kind: DiffLineKind;
   text: string;
 }

@@ -6,7 +6,7 @@ const TOUCH_SLOP = 8;
 /** The release velocity is the average over this last part of a pan. */
 const VELOCITY_WINDOW_MS = 100;
 
-export interface GestureListener {
+interface GestureListener {
   /** The first finger went down. */
   onPress(): void;
   onTap(point: Point): void;

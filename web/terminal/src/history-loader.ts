@@ -13,13 +13,13 @@ export interface HistoryLoader {
 export function createHistoryLoader(viewport: Viewport): HistoryLoader {
   let state: "idle" | "loading" | "failed" = "idle";
 
-  /** True if the server has reflowed or cleared its history since the snapshot that is on show. */
+  /** True if the server has reflowed or cleared its history since the snapshot that is displayed. */
   function isOutdated(): boolean {
-    const shown = viewport.getScrollback().emulator;
+    const displayed = viewport.getScrollback().emulator;
     const live = viewport.getLiveScrollback().emulator;
     return (
-      live.size.columnCount !== shown.size.columnCount ||
-      live.getScreenIndex() + live.size.rowCount <= shown.getScreenIndex()
+      live.size.columnCount !== displayed.size.columnCount ||
+      live.getScreenIndex() + live.size.rowCount <= displayed.getScreenIndex()
     );
   }
 

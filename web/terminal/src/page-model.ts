@@ -26,7 +26,7 @@ export interface PageModel {
   dispose(): void;
 }
 
-/** Everything that the page knows, without the DOM. */
+/** The page's state and logic, without the DOM. */
 export function createPageModel(postEvent: EventPoster): PageModel {
   // The scrollback that output goes to. The viewport receives it once its snapshot is parsed.
   let latest = createScrollback(createEmulator({ columnCount: 1, rowCount: 1 }, 0));

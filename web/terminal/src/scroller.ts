@@ -11,7 +11,7 @@ const MIN_SPEED = 0.05;
 const ROWS_PER_WHEEL_STEP = 3;
 
 export interface Scroller {
-  /** Moves the view, or turns the wheel at `point` if the program has enabled the mouse. */
+  /** Moves the view, or sends wheel events for `point` if the program has enabled the mouse. */
   scrollBy(distance: Point, point: Point): void;
   /** `velocity` is in pixels per millisecond. */
   startMomentum(velocity: Point): void;
@@ -27,7 +27,7 @@ export function createScroller(viewport: Viewport, postEvent: EventPoster): Scro
     return !viewport.isScrolled() && viewport.getScrollback().emulator.getModes().isWheelReported;
   }
 
-  function turnWheel(distance: number, point: Point): void {
+  function postWheelEvent(distance: number, point: Point): void {
     const stepDistance = getCellSize(viewport.getFontSize()).height * ROWS_PER_WHEEL_STEP;
     wheelDistance += distance;
     const signedStepCount = Math.trunc(wheelDistance / stepDistance);
@@ -54,7 +54,7 @@ export function createScroller(viewport: Viewport, postEvent: EventPoster): Scro
 
   return {
     scrollBy(distance, point) {
-      if (distance.y !== 0 && isWheelReported()) turnWheel(distance.y, point);
+      if (distance.y !== 0 && isWheelReported()) postWheelEvent(distance.y, point);
       else viewport.scrollBy(distance);
     },
     startMomentum({ x, y }) {

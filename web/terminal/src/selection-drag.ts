@@ -10,7 +10,7 @@ const EDGE_SIZE = 32;
 /** Pixels per millisecond, for each pixel that the finger is inside the edge. */
 const EDGE_SPEED = 0.02;
 
-export interface SelectionDrag {
+interface SelectionDrag {
   /** Starts to extend the selection from `anchor`. `offset` leads from the finger to the cell. */
   start(anchor: CellRange, offset: Point): void;
   moveTo(point: Point): void;

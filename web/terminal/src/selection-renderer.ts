@@ -33,12 +33,12 @@ export function createSelectionRenderer(viewport: Viewport, selection: Selection
     });
   }
 
-  /** A handle hangs below its row and toward `side`, except where it would leave the view. */
+  /** A handle is drawn below its row and toward `side`, except where it would leave the view. */
   function moveHandle(handle: HTMLElement, side: "left" | "right", { x, y }: Point): void {
     const { width, height } = viewport.getSize();
     const below = y + getCellSize(viewport.getFontSize()).height;
-    const hangsLeft = x > (side === "left" ? HANDLE_DROP_SIZE : width - HANDLE_DROP_SIZE);
-    handle.classList.toggle("hangs-left", hangsLeft);
+    const isFlipped = x > (side === "left" ? HANDLE_DROP_SIZE : width - HANDLE_DROP_SIZE);
+    handle.classList.toggle("flipped", isFlipped);
     moveElement(handle, { x, y: y < height ? Math.min(below, height - HANDLE_DROP_SIZE) : below });
   }
 

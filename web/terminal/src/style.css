@@ -126,11 +126,11 @@ body {
   background: var(--accent);
 }
 
-.handle.hangs-left {
+.handle.flipped {
   margin-left: -36px;
 }
 
-.handle.hangs-left::before {
+.handle.flipped::before {
   left: 18px;
   border-radius: 50% 0 50% 50%;
 }

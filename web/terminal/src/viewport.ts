@@ -14,7 +14,7 @@ export interface Point {
 
 export interface Viewport {
   subscribe: (listener: () => void) => Unsubscribe;
-  /** The rows on show. They lag behind the live ones after a snapshot, until the view follows. */
+  /** The displayed rows. They lag behind the live ones after a snapshot, until the view follows. */
   getScrollback(): Scrollback;
   getLiveScrollback(): Scrollback;
   getSize(): Dimensions;
@@ -38,11 +38,11 @@ export interface Viewport {
   update(): void;
 }
 
-/** The part of the terminal that is on show, and the mapping between its cells and pixels. */
+/** The part of the terminal that is displayed, and the mapping between its cells and pixels. */
 export function createViewport(initialScrollback: Scrollback, initialFontSize: number): Viewport {
   const changes = createEmitter();
   let live = initialScrollback;
-  let shown = initialScrollback;
+  let displayed = initialScrollback;
   let size: Dimensions = { width: 0, height: 0 };
   let fontSize = initialFontSize;
   let cell = getCellSize(fontSize);
@@ -52,14 +52,17 @@ export function createViewport(initialScrollback: Scrollback, initialFontSize: n
   let isScrolled = false;
   let isPinned = false;
 
-  function getBottomTop(): number {
-    const { emulator } = shown;
+  function getMaximumTop(): number {
+    const { emulator } = displayed;
     const fullRowCount = Math.floor(size.height / cell.height);
     return Math.max(emulator.getScreenIndex(), emulator.getEndIndex() - fullRowCount);
   }
 
   function getMinimumTop(): number {
-    return Math.max(shown.getOldestIndex(), shown.getFirstLoadedIndex() - UNLOADED_ROW_ALLOWANCE);
+    return Math.max(
+      displayed.getOldestIndex(),
+      displayed.getFirstLoadedIndex() - UNLOADED_ROW_ALLOWANCE,
+    );
   }
 
   function getVisibleRange(): RowRange {
@@ -68,31 +71,31 @@ export function createViewport(initialScrollback: Scrollback, initialFontSize: n
 
   function update(): void {
     if (isScrolled) {
-      top = Math.min(Math.max(top, shown.getOldestIndex()), getBottomTop());
-      isScrolled = top < getBottomTop();
+      top = Math.min(Math.max(top, displayed.getOldestIndex()), getMaximumTop());
+      isScrolled = top < getMaximumTop();
     }
     if (!isScrolled && !isPinned) {
-      shown.releaseRows();
-      shown = live;
-      top = getBottomTop();
+      displayed.releaseRows();
+      displayed = live;
+      top = getMaximumTop();
     }
-    shown.retainRows(getVisibleRange());
-    const gridWidth = shown.emulator.size.columnCount * cell.width + 2 * HORIZONTAL_PADDING;
+    displayed.retainRows(getVisibleRange());
+    const gridWidth = displayed.emulator.size.columnCount * cell.width + 2 * HORIZONTAL_PADDING;
     left = clamp(left, 0, gridWidth - size.width);
     changes.emit();
   }
 
   return {
     subscribe: changes.subscribe,
-    getScrollback: () => shown,
+    getScrollback: () => displayed,
     getLiveScrollback: () => live,
     getSize: () => size,
     getFontSize: () => fontSize,
     getVisibleRange,
-    getScrollRatio: () => (top - getMinimumTop()) / Math.max(1, getBottomTop() - getMinimumTop()),
+    getScrollRatio: () => (top - getMinimumTop()) / Math.max(1, getMaximumTop() - getMinimumTop()),
     isScrolled: () => isScrolled,
     getCellAt({ x, y }) {
-      const { size: grid, getScreenIndex } = shown.emulator;
+      const { size: grid, getScreenIndex } = displayed.emulator;
       const columnIndex = Math.floor((x + left - HORIZONTAL_PADDING) / cell.width);
       const rowIndex = Math.floor(top + clamp(y, 0, size.height - 1) / cell.height);
       return {

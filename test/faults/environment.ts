@@ -12,7 +12,7 @@ const KEY_WARNING_PATTERN = /keys may not have arrived/;
 export type HttpInterceptor = (send: () => Promise<Response>) => Promise<Response>;
 
 /** Two servers, and a phone with a profile for each. One session of the active server is open. */
-export async function createWorld() {
+export async function createEnvironment() {
   const servers = [await startSimulatedServer("near", 80), await startSimulatedServer("far", 400)];
   const phone = createFakePhone();
   const keyLog = createKeyLog(() => servers.flatMap(({ records }) => records.keys));
@@ -116,4 +116,4 @@ export async function createWorld() {
   };
 }
 
-export type World = Awaited<ReturnType<typeof createWorld>>;
+export type Environment = Awaited<ReturnType<typeof createEnvironment>>;
