@@ -1,7 +1,7 @@
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import { openSlowTerminal } from "./support/slow-terminal";
+import { openSlowTerminal } from "./support/terminal/slow-terminal";
 import { waitUntil } from "./support/wait-until";
 
 const REPORT = 'echo; echo "got $secret"';

@@ -4,7 +4,7 @@ import { inspect } from "node:util";
 import { screen } from "@testing-library/react-native";
 
 import { fillField, fillServerForm, pressButton, pressTab, renderApp } from "./support/render-app";
-import { typeText } from "./support/terminal-screen";
+import { typeText } from "./support/terminal/terminal-screen";
 import { startServerForTest } from "./support/test-runtime";
 
 const TYPED_COMMAND = "echo typed-in-terminal";

@@ -2,7 +2,7 @@ import { spawn, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
 import path from "node:path";
 
-import { startTestTmux } from "../../test/support/tmux-backend";
+import { startTestTmux } from "../../test/support/tmux/tmux-backend";
 import { waitUntil } from "../../test/support/wait-until";
 import { TEST_TOKEN } from "./test-token";
 

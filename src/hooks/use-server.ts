@@ -3,7 +3,7 @@ import { createContext, use } from "react";
 
 import type { ConnectionState } from "@/lib/client/connection";
 import type { Session } from "@/lib/protocol/records";
-import type { ServerStore } from "@/state/server-store";
+import type { ServerStore } from "@/state/server/server-store";
 
 export const ServerStoreContext = createContext<ServerStore | undefined>(undefined);
 

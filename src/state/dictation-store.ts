@@ -4,7 +4,7 @@ import { ApiError } from "@/lib/protocol/api-error";
 import { MAX_RECORDING_MS } from "@/lib/protocol/limits";
 import { createTaskQueue } from "@/lib/task-queue";
 
-import type { ServerContext } from "./server-context";
+import type { ServerContext } from "./server/server-context";
 import { createValue, type ReadonlyValue } from "./value";
 
 export const LEVEL_COUNT = 42;

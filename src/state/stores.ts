@@ -1,14 +1,18 @@
 import type { Adapters } from "@/adapters/adapters";
 
-import { manageActiveConnection } from "./active-connection";
-import { createAlertsStore, type AlertsStore } from "./alerts-store";
+import { createAlertsStore, type AlertsStore } from "./alerts/alerts-store";
 import { createPersistence } from "./persistence";
-import { createProfilesStore, type ProfilesStore } from "./profiles-store";
-import { createServersStore, type ServerApiFactory, type ServersStore } from "./servers-store";
+import { manageActiveConnection } from "./server/active-connection";
+import { createProfilesStore, type ProfilesStore } from "./server/profiles-store";
+import {
+  createServersStore,
+  type ServerApiFactory,
+  type ServersStore,
+} from "./server/servers-store";
+import { observeWaitingSessions, type WaitingSession } from "./server/waiting-sessions";
 import { createSettingsStore, type SettingsStore } from "./settings-store";
 import { createToastStore, type ToastStore } from "./toast-store";
 import type { ReadonlyValue } from "./value";
-import { observeWaitingSessions, type WaitingSession } from "./waiting-sessions";
 
 export interface Stores {
   isDemo: boolean;

@@ -11,7 +11,7 @@ import {
   renderApp,
   renderConnectedApp,
 } from "../support/render-app";
-import { renderTerminal, SESSION_ID, typeText } from "../support/terminal-screen";
+import { renderTerminal, SESSION_ID, typeText } from "../support/terminal/terminal-screen";
 import { addProfile, startServerForTest } from "../support/test-runtime";
 
 test("Fresh install", async () => {

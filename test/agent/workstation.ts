@@ -5,7 +5,7 @@ import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { createInterface } from "node:readline";
 
-import { startTmux } from "../support/tmux";
+import { startTmux } from "../support/tmux/tmux";
 import { API_KEY_VARIABLE, createCodexHome } from "./codex-home";
 import { startModelStub } from "./model-stub";
 

@@ -5,7 +5,7 @@ import type { ServerApi } from "@/lib/protocol/server-api";
 import { startServer } from "../../dev/server/server";
 import { TEST_TOKEN } from "../../dev/server/test-token";
 import { createTmuxBackend } from "../../dev/server/tmux/tmux-backend";
-import { startTmux } from "../support/tmux";
+import { startTmux } from "../support/tmux/tmux";
 
 /** A server under test, with one project that has a terminal session at a shell prompt. */
 export interface ContractServer {

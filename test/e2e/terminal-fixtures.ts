@@ -4,7 +4,7 @@ import { startLinkSimulator } from "../../dev/link-simulator/link-simulator";
 import type { LinkProfile } from "../../dev/link-simulator/packet-queue";
 import { startServer } from "../../dev/server/server";
 import { createTmuxBackend } from "../../dev/server/tmux/tmux-backend";
-import { startTmux, type TestTmux } from "../support/tmux";
+import { startTmux, type TestTmux } from "../support/tmux/tmux";
 import { test as appTest, expect, launchWithServer, openSession } from "./fixtures";
 
 export interface Point {

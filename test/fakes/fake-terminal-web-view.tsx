@@ -5,7 +5,7 @@ import type { TerminalWebViewProps } from "@/adapters/terminal-web-view";
 import { parsePageCommand } from "@/lib/terminal/page-messages";
 
 import { createPageModel } from "../../web/terminal/src/page-model";
-import { getVisibleLines } from "../support/terminal-page";
+import { getVisibleLines } from "../support/terminal/terminal-page";
 
 /** 47 × 30 cells at the default font size. */
 const FAKE_WEB_VIEW_SIZE = { width: 390, height: 510 };

@@ -1,10 +1,10 @@
 import type { Adapters } from "@/adapters/adapters";
 import { parsePageCommand } from "@/lib/terminal/page-messages";
 import { createRuntime } from "@/state/runtime";
-import type { ServerStore } from "@/state/server-store";
+import type { ServerStore } from "@/state/server/server-store";
 
 import { createPageModel } from "../../web/terminal/src/page-model";
-import { getVisibleLines } from "../support/terminal-page";
+import { getVisibleLines } from "../support/terminal/terminal-page";
 
 export const VIEW_SIZE = { width: 390, height: 510 };
 export const FONT_SIZE = 13;

@@ -7,7 +7,7 @@ output_directory=$(cd "$(dirname "$0")" && pwd)
 work_directory=$(mktemp -d)
 trap 'rm -rf "$work_directory"' EXIT
 cd "$work_directory"
-cp "$output_directory/../../src/lib/terminal/key-encoding.ts" sample.ts
+cp "$output_directory/../../src/lib/terminal/input/key-encoding.ts" sample.ts
 
 run_tmux() {
   env -i PATH="$PATH" HOME="$work_directory" LANG=C.UTF-8 tmux -u -S socket -f /dev/null "$@"

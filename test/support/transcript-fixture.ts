@@ -1,7 +1,7 @@
 import { when } from "@legendapp/state";
 
 import { createDemoServer, type DemoServer } from "@/lib/demo/demo-server";
-import { createServerStore } from "@/state/server-store";
+import { createServerStore } from "@/state/server/server-store";
 import { createToastStore } from "@/state/toast-store";
 
 import { createFakePhone } from "../fakes/fake-phone";

@@ -4,7 +4,7 @@ import { createConnection } from "@/lib/client/connection";
 import { createNetworkServerApi } from "@/lib/client/network-server-api";
 import { createDemoServer } from "@/lib/demo/demo-server";
 import { MAX_TEXT_BYTES } from "@/lib/protocol/limits";
-import { createTerminalLink } from "@/lib/terminal/terminal-link";
+import { createTerminalLink } from "@/lib/terminal/link/terminal-link";
 
 import { waitUntil } from "../../../test/support/wait-until";
 import { startLinkSimulator } from "../../link-simulator/link-simulator";

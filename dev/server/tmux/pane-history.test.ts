@@ -1,6 +1,6 @@
 import type { HistoryLine } from "@/lib/protocol/records";
 
-import { servePane } from "../../../test/support/tmux-backend";
+import { servePane } from "../../../test/support/tmux/tmux-backend";
 import { waitUntil } from "../../../test/support/wait-until";
 
 function getRange(first: number, last: number) {

@@ -1,4 +1,4 @@
-import { servePane } from "../../../test/support/tmux-backend";
+import { servePane } from "../../../test/support/tmux/tmux-backend";
 import { waitUntil } from "../../../test/support/wait-until";
 
 const PHONE_SIZE = { columnCount: 44, rowCount: 30 };

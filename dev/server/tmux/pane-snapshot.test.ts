@@ -1,6 +1,6 @@
 import type { Terminal } from "@xterm/headless";
 
-import { servePane } from "../../../test/support/tmux-backend";
+import { servePane } from "../../../test/support/tmux/tmux-backend";
 import { waitUntil } from "../../../test/support/wait-until";
 import { createXterm } from "../../../web/terminal/src/xterm";
 

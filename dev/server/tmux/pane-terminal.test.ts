@@ -1,5 +1,5 @@
-import { servePane } from "../../../test/support/tmux-backend";
-import type { TestPhone } from "../../../test/support/tmux-phone";
+import { servePane } from "../../../test/support/tmux/tmux-backend";
+import type { TestPhone } from "../../../test/support/tmux/tmux-phone";
 import { waitUntil } from "../../../test/support/wait-until";
 
 function expectText(phone: TestPhone, text: string | RegExp) {

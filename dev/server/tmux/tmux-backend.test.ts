@@ -4,7 +4,11 @@ import path from "node:path";
 
 import type { ServerApi } from "@/lib/protocol/server-api";
 
-import { servePane, startTestBackend, startTestTmux } from "../../../test/support/tmux-backend";
+import {
+  servePane,
+  startTestBackend,
+  startTestTmux,
+} from "../../../test/support/tmux/tmux-backend";
 import { waitUntil } from "../../../test/support/wait-until";
 
 async function getTitlesByProject(api: ServerApi) {

@@ -16,7 +16,7 @@ import { useOpenSession } from "@/hooks/use-open-session";
 import { useServer } from "@/hooks/use-server";
 import { useStores } from "@/hooks/use-stores";
 import { formatElapsedTime } from "@/lib/format";
-import type { WaitingSession } from "@/state/waiting-sessions";
+import type { WaitingSession } from "@/state/server/waiting-sessions";
 
 /** The rows are not virtualised, so they are revealed a page at a time. */
 const PAGE_SIZE = 4;

@@ -8,7 +8,7 @@ import { useNow } from "@/hooks/use-now";
 import { useServer } from "@/hooks/use-server";
 import { describeError } from "@/lib/client/error-description";
 import { formatClockTime } from "@/lib/format";
-import type { Refresher } from "@/state/refresher";
+import type { Refresher } from "@/state/server/refresher";
 
 import { describeTokenRejection } from "./token-rejection";
 

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { EmptyState, ErrorState } from "@/components/ui/empty-state";
 import { useServer } from "@/hooks/use-server";
 import { describeError } from "@/lib/client/error-description";
-import type { Refresher } from "@/state/refresher";
+import type { Refresher } from "@/state/server/refresher";
 
 import { describeTokenRejection } from "./token-rejection";
 

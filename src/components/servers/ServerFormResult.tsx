@@ -7,7 +7,7 @@ import { Banner } from "@/components/ui/banner";
 import { useStores } from "@/hooks/use-stores";
 import { describeError } from "@/lib/client/error-description";
 import { hasErrorCode } from "@/lib/protocol/api-error";
-import { KeychainError } from "@/state/servers-store";
+import { KeychainError } from "@/state/server/servers-store";
 
 import type { ServerFormState } from "./use-server-form";
 

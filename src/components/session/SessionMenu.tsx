@@ -13,7 +13,7 @@ import { useOpenSession } from "@/hooks/use-open-session";
 import { useIsConnected, useServer } from "@/hooks/use-server";
 import { useStores } from "@/hooks/use-stores";
 import type { Session } from "@/lib/protocol/records";
-import { findNextWaitingSession } from "@/state/waiting-sessions";
+import { findNextWaitingSession } from "@/state/server/waiting-sessions";
 
 import { EndSessionSheet } from "./EndSessionSheet";
 import { MuteMenuItem } from "./MuteMenuItem";

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from "react-native";
 
 import { useStores } from "@/hooks/use-stores";
 import type { ConnectionState } from "@/lib/client/connection";
-import type { WaitingSession } from "@/state/waiting-sessions";
+import type { WaitingSession } from "@/state/server/waiting-sessions";
 
 /** Announces the changes that show only as a dot or a count. Banners and toasts announce themselves. */
 export function useStatusAnnouncements(): void {

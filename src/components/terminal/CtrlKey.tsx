@@ -1,6 +1,6 @@
 import { type ReactNode, useSyncExternalStore } from "react";
 
-import type { StickyCtrl } from "@/lib/terminal/sticky-ctrl";
+import type { StickyCtrl } from "@/lib/terminal/input/sticky-ctrl";
 
 import { Key } from "./Key";
 

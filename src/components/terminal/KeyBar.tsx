@@ -16,7 +16,7 @@ import { KeyboardSpacer } from "@/components/ui/keyboard-spacer";
 import { colors, sizes, spacing } from "@/constants/theme";
 import { useIsCompactLandscape } from "@/hooks/use-is-compact-landscape";
 import { useStores } from "@/hooks/use-stores";
-import type { TerminalInputStore } from "@/state/terminal-input-store";
+import type { TerminalInputStore } from "@/state/terminal/terminal-input-store";
 
 import { CtrlKey } from "./CtrlKey";
 import { Key } from "./Key";

@@ -4,8 +4,8 @@ import { TextInput } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { colors } from "@/constants/theme";
-import { isCaretAmongSentinels } from "@/lib/terminal/input-field";
-import type { TerminalInputStore } from "@/state/terminal-input-store";
+import { isCaretAmongSentinels } from "@/lib/terminal/input/input-field";
+import type { TerminalInputStore } from "@/state/terminal/terminal-input-store";
 
 interface TerminalInputProps {
   ref: Ref<TextInput>;

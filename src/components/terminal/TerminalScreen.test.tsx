@@ -5,7 +5,11 @@ import { ApiError } from "@/lib/protocol/api-error";
 
 import { DICTATED_TEXT } from "../../../test/fakes/fake-dictation";
 import { pressButton } from "../../../test/support/render-app";
-import { renderTerminal, SESSION_ID, typeText } from "../../../test/support/terminal-screen";
+import {
+  renderTerminal,
+  SESSION_ID,
+  typeText,
+} from "../../../test/support/terminal/terminal-screen";
 
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),

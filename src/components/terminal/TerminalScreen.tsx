@@ -15,7 +15,7 @@ import { useMarkSessionOpen } from "@/hooks/use-mark-session-open";
 import { useRouteParam } from "@/hooks/use-route-param";
 import { useConnectionState, useServer, useSession } from "@/hooks/use-server";
 import { formatCount } from "@/lib/format";
-import type { TerminalStore } from "@/state/terminal-store";
+import type { TerminalStore } from "@/state/terminal/terminal-store";
 
 import { KeyBar } from "./KeyBar";
 import { TerminalHeader } from "./TerminalHeader";

@@ -21,7 +21,7 @@ import { useNow } from "@/hooks/use-now";
 import { useConnectionState, useServer } from "@/hooks/use-server";
 import type { ConnectionStatus } from "@/lib/client/connection";
 import { formatCount, formatTimeAgo } from "@/lib/format";
-import type { TerminalStore } from "@/state/terminal-store";
+import type { TerminalStore } from "@/state/terminal/terminal-store";
 
 /** On a fast link the terminal is live before this, and nothing flashes. */
 const CONNECTING_DELAY_MS = 500;

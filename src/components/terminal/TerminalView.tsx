@@ -14,7 +14,7 @@ import { useCopyText } from "@/hooks/use-copy-text";
 import { useStores } from "@/hooks/use-stores";
 import type { Dimensions } from "@/lib/terminal/grid";
 import type { PageEvent } from "@/lib/terminal/page-messages";
-import type { TerminalStore } from "@/state/terminal-store";
+import type { TerminalStore } from "@/state/terminal/terminal-store";
 
 import { terminalHtml } from "../../../dist/terminal/terminal-html";
 import { HistoryNotice } from "./HistoryNotice";

@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { sizes } from "@/constants/theme";
 import { useIsConnected } from "@/hooks/use-server";
-import type { TranscriptStore } from "@/state/transcript-store";
+import type { TranscriptStore } from "@/state/transcript/transcript-store";
 
 /** The placeholder for the entries that precede the first row. */
 export function OlderEntriesHeader({ transcript }: { transcript: TranscriptStore }): ReactNode {

@@ -15,7 +15,7 @@ import { ScreenBanner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { KeyboardSpacer } from "@/components/ui/keyboard-spacer";
 import { useAgentName, useServer, useSession } from "@/hooks/use-server";
-import type { TranscriptStore } from "@/state/transcript-store";
+import type { TranscriptStore } from "@/state/transcript/transcript-store";
 
 import { ReplyBox } from "./ReplyBox";
 import { getEntryRows, getTrailingRows } from "./transcript-rows";

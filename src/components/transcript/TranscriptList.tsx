@@ -5,7 +5,7 @@ import { LinkSheet } from "@/components/ui/link-sheet";
 import { LIST_KEYBOARD_PROPS } from "@/components/ui/list";
 import { spacing } from "@/constants/theme";
 import { useIsConnected, useSession } from "@/hooks/use-server";
-import type { TranscriptStore } from "@/state/transcript-store";
+import type { TranscriptStore } from "@/state/transcript/transcript-store";
 
 import { InputRequestCard } from "./InputRequestCard";
 import { AgentMessage, UserMessage } from "./Message";

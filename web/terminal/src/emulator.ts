@@ -2,7 +2,7 @@ import { SerializeAddon } from "@xterm/addon-serialize";
 import type { IMarker, Terminal } from "@xterm/headless";
 
 import type { TerminalSize } from "@/lib/protocol/terminal";
-import { createCursorLineReader, type CursorLine } from "@/lib/terminal/local-echo-screen";
+import { createCursorLineReader, type CursorLine } from "@/lib/terminal/local-echo/cursor-line";
 import type { SavedScreen } from "@/lib/terminal/page-messages";
 
 import { type CellPosition, readRow, type RowReader } from "./row";

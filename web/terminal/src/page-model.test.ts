@@ -1,7 +1,7 @@
 import type { HistoryLine } from "@/lib/protocol/records";
 import type { PageEvent } from "@/lib/terminal/page-messages";
 
-import { getVisibleLines } from "../../../test/support/terminal-page";
+import { getVisibleLines } from "../../../test/support/terminal/terminal-page";
 import { waitUntil } from "../../../test/support/wait-until";
 import { createPageModel, type PageModel } from "./page-model";
 import { findUrlAt, getRangeText } from "./text-range";

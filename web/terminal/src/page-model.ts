@@ -3,7 +3,7 @@ import { toByteArray } from "base64-js";
 import type { HistoryPage } from "@/lib/protocol/server-api";
 import type { TerminalSize } from "@/lib/protocol/terminal";
 import { MIN_FONT_SIZE } from "@/lib/terminal/grid";
-import { createLocalEcho, type LocalEcho } from "@/lib/terminal/local-echo";
+import { createLocalEcho, type LocalEcho } from "@/lib/terminal/local-echo/local-echo";
 import type { PageCommand, PageEvent } from "@/lib/terminal/page-messages";
 
 import { createEmulator } from "./emulator";

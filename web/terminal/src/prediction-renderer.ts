@@ -1,5 +1,5 @@
-import type { LocalEcho } from "@/lib/terminal/local-echo";
-import type { PredictedCell } from "@/lib/terminal/local-echo-prediction";
+import type { LocalEcho } from "@/lib/terminal/local-echo/local-echo";
+import type { PredictedCell } from "@/lib/terminal/local-echo/prediction";
 
 import { getElement, moveElement } from "./dom";
 import type { Viewport } from "./viewport";

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { attachPhone, type TestPhone } from "../../../../test/support/tmux-phone";
+import { attachPhone, type TestPhone } from "../../../../test/support/tmux/tmux-phone";
 import { createDemoServer, type DemoServer } from "../demo-server";
 
 const SESSION_ID = "dev-server";
