@@ -27,7 +27,7 @@ export function createPreviewAdapters(): Adapters {
     backgroundRunner: createFakeBackgroundRunner(),
     clipboard: phoneClipboard,
     createUuid: () => crypto.randomUUID(),
-    dictation: { device: createPreviewDictation(), server: createPreviewDictation() },
+    dictation: createPreviewDictation(),
     fetch: (input, init) => fetch(input, init),
     keychain: previewKeychain,
     lifecycle: previewLifecycle,

@@ -1,14 +1,20 @@
-import { DictationError, type Dictation } from "@/adapters/dictation";
+import {
+  DictationError,
+  type DictationErrorCode,
+  type DictationSources,
+} from "@/adapters/dictation";
 
 import { createFakeDictation } from "../../test/fakes/fake-dictation";
 
-const deniedDictation: Dictation = {
-  startRecording: () =>
-    Promise.reject(new DictationError("permissionDenied", "the preview has ?microphone=denied")),
-};
-
-/** Opening the preview with ?microphone=denied shows the app without permission. */
-export function createPreviewDictation(): Dictation {
-  const isDenied = new URLSearchParams(location.search).get("microphone") === "denied";
-  return isDenied ? deniedDictation : createFakeDictation();
+/** Opening the preview with, for example, ?dictationError=permissionDenied makes recording fail. */
+export function createPreviewDictation(): DictationSources {
+  const code = new URLSearchParams(location.search).get(
+    "dictationError",
+  ) as DictationErrorCode | null;
+  if (code === null) {
+    return { device: createFakeDictation(), server: createFakeDictation({ isUploading: true }) };
+  }
+  const error = new DictationError(code, `the preview has ?dictationError=${code}`);
+  const failingDictation = { startRecording: () => Promise.reject(error) };
+  return { device: failingDictation, server: failingDictation };
 }

@@ -8,7 +8,7 @@ import { colors } from "@/constants/theme";
 import { DEVICES, OUTPUT_DIRECTORY } from "./devices";
 
 const SCENE_NAMES = ["projects", "transcript", "terminal", "usage"];
-const IMAGE_PATH = path.resolve(__dirname, "../../docs/images/screens.png");
+const IMAGE_PATH = path.join(OUTPUT_DIRECTORY, "screens.png");
 const MAX_IMAGE_BYTES = 500_000;
 
 const STYLE = `

@@ -1,3 +1,4 @@
+import { DICTATION_SCENARIOS } from "./dictation-scenarios";
 import { PROJECT_SCENARIOS } from "./project-scenarios";
 import { SERVER_SCENARIOS } from "./server-scenarios";
 import { SHELL_SCENARIOS } from "./shell-scenarios";
@@ -10,5 +11,6 @@ export const ALL_SCENARIOS = [
   ...PROJECT_SCENARIOS,
   ...TRANSCRIPT_SCENARIOS,
   ...TERMINAL_SCENARIOS,
+  ...DICTATION_SCENARIOS,
   ...SHELL_SCENARIOS,
 ];

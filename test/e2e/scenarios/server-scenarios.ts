@@ -72,7 +72,7 @@ export const SERVER_SCENARIOS: Scenario[] = [
     title: "denied permissions",
     async run({ page, server, captureScene }) {
       await launchWithServer(page, server);
-      await page.goto("/?notifications=denied&microphone=denied");
+      await page.goto("/?notifications=denied&dictationError=permissionDenied");
       await getButton(page, /^Needs you: Webhook retries/).click();
       await getButton(page, "Dictate").click();
       await captureScene("dictation-permission-denied", "Microphone access is off");

@@ -6,7 +6,7 @@ import {
   openTerminal,
   typeText,
 } from "../terminal-fixtures";
-import type { Scenario } from "./scenario";
+import { holdFailingRequests, type Scenario } from "./scenario";
 
 export const TERMINAL_SCENARIOS: Scenario[] = [
   {
@@ -45,6 +45,38 @@ export const TERMINAL_SCENARIOS: Scenario[] = [
       await captureScene("terminal-offline", "2 keys waiting");
       await getButton(page, "Back").click();
       await captureScene("terminal-leave-sheet", "Leave without sending?");
+    },
+  },
+  {
+    title: "terminal that does not attach",
+    async run({ page, server, captureScene }) {
+      const { openChannel } = server.api;
+      server.api.openChannel = (listener) => ({
+        ...openChannel(listener),
+        attachTerminal: () => new Promise(() => {}),
+      });
+      await launchWithServer(page, server);
+      await openSession(page, "dev server");
+      await captureScene("terminal-connecting", "You can start typing.");
+    },
+  },
+  {
+    title: "history that fails to load, and locked Ctrl",
+    async run({ page, server, captureScene }) {
+      server.writeOutput("dev-server", "\r\nGET /health 200 3 ms".repeat(500));
+      await launchWithServer(page, server);
+      const failRequests = await holdFailingRequests(page, "**/history?*");
+      await openTerminal(page, "dev server");
+      const touchscreen = await createTouchscreen(page);
+      const loadingNotice = page.getByText("Loading earlier lines…");
+      while (!(await loadingNotice.isVisible())) {
+        await touchscreen.drag({ x: 300, y: 150 }, { x: 300, y: 650 });
+      }
+      await captureScene("terminal-history-loading", loadingNotice);
+      failRequests();
+      await captureScene("terminal-history-failed", /^Couldn't load earlier lines/);
+      await getButton(page, "Ctrl").dblclick();
+      await captureScene("terminal-ctrl-locked", getButton(page, "Ctrl"));
     },
   },
   {
