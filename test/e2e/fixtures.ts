@@ -71,7 +71,7 @@ export async function launchWithServer(
   await getButton(page, "Add server").click();
   await fillServerForm(page, server, name);
   await getButton(page, "Save").click();
-  await expect(page.getByRole("status", { name: `${name}, Connected` })).toBeVisible();
+  await page.getByRole("status", { name: `${name}, Connected` }).waitFor();
 }
 
 export function getSessionRow(page: Page, title: string) {
