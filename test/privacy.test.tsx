@@ -65,7 +65,7 @@ async function runAppWithServer() {
 
 afterEach(() => jest.restoreAllMocks());
 
-test("keeps the token only in the keychain, and terminal content out of storage", async () => {
+test("writes no secret to storage, URLs or logs", async () => {
   const logs = ["log", "info", "warn", "error", "debug"].map((method) =>
     jest.spyOn(console, method),
   );

@@ -19,6 +19,6 @@ export function useOpenSession(): (
   return (profileId, { id, kind }) => {
     if (router.canDismiss()) router.dismissAll();
     profiles.setActiveProfile(profileId);
-    router.push(getSessionHref(kind === "agent" ? "transcript" : "terminal", profileId, id));
+    router.navigate(getSessionHref(kind === "agent" ? "transcript" : "terminal", profileId, id));
   };
 }

@@ -60,7 +60,7 @@ export function ProjectRow({ projectId, isExpanded, onToggle }: ProjectRowProps)
           isDisabled={!isConnected}
           label={`New session in ${project.name}`}
           onPress={() =>
-            router.push({ pathname: "/new-session", params: { profileId, projectId } })
+            router.navigate({ pathname: "/new-session", params: { profileId, projectId } })
           }
           variant="plain"
         />

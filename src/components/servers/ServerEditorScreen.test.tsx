@@ -113,6 +113,19 @@ test("reconnects with a new token after the saved one is rejected", async () => 
   expect(await screen.findByLabelText("workstation, Connected")).toBeOnTheScreen();
 });
 
+test("keeps the profile and its token when Delete is cancelled", async () => {
+  const { phone, stores } = await renderConnectedApp();
+  await pressTab("Servers");
+  await pressButton("Edit workstation");
+  await pressButton("Delete server");
+
+  await pressButton("Cancel");
+
+  await waitFor(() => expect(screen.queryByText("Delete “workstation”?")).not.toBeOnTheScreen());
+  expect(stores.profiles.profiles$.peek()).toHaveLength(1);
+  expect(phone.tokens.size).toBe(1);
+});
+
 test("returns to Welcome after the last server is deleted", async () => {
   await renderConnectedApp();
   await pressTab("Servers");

@@ -23,7 +23,11 @@ export function ServersScreen(): ReactNode {
     <Screen>
       <Header
         leading={
-          <IconButton icon={Settings} label="Settings" onPress={() => router.push("/settings")} />
+          <IconButton
+            icon={Settings}
+            label="Settings"
+            onPress={() => router.navigate("/settings")}
+          />
         }
         title="Servers"
         trailing={<IconButton icon={Plus} label="Add server" onPress={() => openServerEditor()} />}

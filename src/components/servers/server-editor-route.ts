@@ -2,5 +2,5 @@ import { router } from "expo-router";
 
 /** Opens the editor for `profileId`, or for a new profile. */
 export function openServerEditor(profileId?: string): void {
-  router.push({ pathname: "/server-editor", params: profileId ? { profileId } : {} });
+  router.navigate({ pathname: "/server-editor", params: profileId ? { profileId } : {} });
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 import { pressButton, renderConnectedApp } from "../../../test/support/render-app";
@@ -49,4 +49,36 @@ test("hides the screens from TalkBack only while a sheet is open", async () => {
   await pressButton("Mute alerts");
 
   await waitFor(() => expect(findHiddenViews().length).toBe(0));
+});
+
+describe("a double tap opens one screen", () => {
+  async function pressButtonTwice(name) {
+    const button = await screen.findByRole("button", { name, disabled: false });
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+  }
+
+  test.each([
+    ["New session in dotfiles", "Close"],
+    [/^dev server, /, "Back"],
+  ])("from Projects, on %s", async (name, exitLabel) => {
+    await renderConnectedApp();
+
+    await pressButtonTwice(name);
+    await pressButton(exitLabel);
+
+    expect(await screen.findByRole("heading", { name: "Projects" })).toBeOnTheScreen();
+  });
+
+  test("from a transcript, on Open terminal", async () => {
+    await renderConnectedApp();
+    await pressButton(/^Webhook retries, /);
+
+    await pressButtonTwice("Open terminal");
+    await pressButton("Back");
+
+    expect(await screen.findByLabelText("Reply")).toBeOnTheScreen();
+  });
 });

@@ -24,7 +24,7 @@ export function EntryOverflow({ entry, isClipped }: EntryOverflowProps): ReactNo
     <Button
       icon={Maximize2}
       label="Show all"
-      onPress={() => router.push({ pathname: "/transcript-entry", params })}
+      onPress={() => router.navigate({ pathname: "/transcript-entry", params })}
       variant="plain"
     />
   );

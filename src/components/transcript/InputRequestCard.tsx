@@ -69,7 +69,7 @@ export function InputRequestCard({
         <Button
           icon={SquareTerminal}
           label="Answer in the terminal"
-          onPress={() => router.push(getSessionHref("terminal", profileId, sessionId))}
+          onPress={() => router.navigate(getSessionHref("terminal", profileId, sessionId))}
         />
       )}
       {!requiresTerminal && options.length === 0 && (

@@ -39,7 +39,7 @@ export function TranscriptScreen(): ReactNode {
               <IconButton
                 icon={SquareTerminal}
                 label="Open terminal"
-                onPress={() => router.push(getSessionHref("terminal", profileId, sessionId))}
+                onPress={() => router.navigate(getSessionHref("terminal", profileId, sessionId))}
               />
               <SessionMenuButton session={session} />
             </>

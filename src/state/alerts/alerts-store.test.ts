@@ -186,6 +186,17 @@ describe("a muted session", () => {
     expect(app.notifier.getNotifications()).toHaveLength(1);
   });
 
+  test("stays muted after a list from which its record was skipped", async () => {
+    const server = await app.addServer();
+    app.stores.alerts.setMuted(server.session, true);
+    const list = await server.api.getProjects();
+    jest.spyOn(server.api, "getProjects").mockResolvedValueOnce({ ...list, sessions: [] });
+
+    await app.stores.servers.getActiveServer().projects.refresh();
+
+    expect(app.stores.alerts.isMuted(server.session)).toBe(true);
+  });
+
   test("does not pass its mute on to a later session with the same id", async () => {
     const server = await app.addServer();
     app.stores.alerts.setMuted(server.session, true);

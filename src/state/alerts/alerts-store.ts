@@ -134,7 +134,9 @@ export function createAlertsStore({
       persistence.scheduleWrite(RECORDS_KEY, () => records);
     }
     // A server can reuse the id of a removed session, and the new session must not start muted.
-    updateMutedSessionIds(alerts, (ids) => ids.filter((id) => index.sessions.has(id)));
+    if (!index.hasSkippedSessions) {
+      updateMutedSessionIds(alerts, (ids) => ids.filter((id) => index.sessions.has(id)));
+    }
 
     dismissBanners(profileId, sessionIdsToDismiss);
     for (const session of sessionsToNotify) {
