@@ -50,7 +50,7 @@ export async function startTcpProxy(
       send(endpoint.queue, HEADER_BYTES);
     }
 
-    function forward(source: Endpoint, destination: Endpoint): void {
+    function forwardData(source: Endpoint, destination: Endpoint): void {
       source.socket.on("data", (data: Buffer) => {
         cancelAck(source);
         for (let start = 0; start < data.length; start += MAX_SEGMENT_BYTES) {
@@ -75,8 +75,8 @@ export async function startTcpProxy(
         const client: Endpoint = { socket: clientSocket, queue: uplink };
         const target: Endpoint = { socket: trackSocket(connect(options)), queue: downlink };
         sendAck(client);
-        forward(client, target);
-        forward(target, client);
+        forwardData(client, target);
+        forwardData(target, client);
       }),
     );
   });

@@ -12,7 +12,7 @@ export function createFrameEncoder(isCompressed: boolean): (data: Uint8Array) =>
 
   // With the previous bytes as its dictionary, each result continues one deflate stream. Unlike a
   // zlib stream this is synchronous, so flow control knows the size of a frame at once.
-  function compress(data: Uint8Array): Buffer {
+  function compressData(data: Uint8Array): Buffer {
     const isSmall = data.length <= MAX_BEST_COMPRESSION_BYTES;
     const level = isSmall ? constants.Z_BEST_COMPRESSION : constants.Z_DEFAULT_COMPRESSION;
     const compressed = deflateRawSync(data, {
@@ -25,7 +25,7 @@ export function createFrameEncoder(isCompressed: boolean): (data: Uint8Array) =>
   }
 
   return (data) => {
-    const bytes = isCompressed ? compress(data) : Buffer.from(data);
+    const bytes = isCompressed ? compressData(data) : Buffer.from(data);
     return bytes.length < MIN_BINARY_BYTES ? bytes.toString("base64") : bytes;
   };
 }

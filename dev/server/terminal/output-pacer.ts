@@ -100,12 +100,12 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
     return Math.max(nextTokenAt, lastSentAt + MIN_FRAME_INTERVAL_MS);
   }
 
-  function flush(): void {
+  function flushOutput(): void {
     clearTimeout(timer);
     for (let sendAt = getNextSendTime(); sendAt !== undefined; sendAt = getNextSendTime()) {
       const delayMs = sendAt - performance.now();
       if (delayMs > 0) {
-        timer = setTimeout(flush, Math.ceil(delayMs));
+        timer = setTimeout(flushOutput, Math.ceil(delayMs));
         return;
       }
       sendNext();
@@ -162,7 +162,7 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
         (() => {
           acknowledge();
           if (isFlood) floodSnapshotCount--;
-          flush();
+          flushOutput();
         }),
     );
   }
@@ -182,12 +182,12 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
           skipBacklogOver(MAX_BACKLOG_MS);
         }
       }
-      flush();
+      flushOutput();
     },
     start() {
       isStarted = true;
       skipBacklogOver(MAX_URGENT_BACKLOG_MS);
-      flush();
+      flushOutput();
     },
     recordInput(isInterrupt) {
       burstRestoredAt = 0;
@@ -195,12 +195,12 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
         interruptFrameCount = INTERRUPT_FRAME_COUNT;
         skipBacklogOver(MAX_URGENT_BACKLOG_MS);
       }
-      flush();
+      flushOutput();
     },
     stop() {
       isStarted = false;
       clearBacklog();
-      flush();
+      flushOutput();
     },
   };
 }

@@ -36,14 +36,14 @@ export function createPaneMonitor(options: PaneMonitorOptions): PaneMonitor {
   const { tmux, registry, configuredDirectories } = options;
   const enqueue = createTaskQueue();
   let directoryByProjectId = new Map<string, string>();
-  let pollTimer = setTimeout(poll, POLL_INTERVAL_MS);
+  let pollTimer = setTimeout(pollPanes, POLL_INTERVAL_MS);
   let isClosed = false;
 
-  function poll(): void {
+  function pollPanes(): void {
     refresh()
       .catch(options.reportError)
       .finally(() => {
-        if (!isClosed) pollTimer = setTimeout(poll, POLL_INTERVAL_MS);
+        if (!isClosed) pollTimer = setTimeout(pollPanes, POLL_INTERVAL_MS);
       });
   }
 

@@ -10,8 +10,8 @@ import type { TmuxCommand } from "./tmux-cli";
  * desktop keystroke takes the size back. A pane of a split window is zoomed while it has the size.
  */
 export interface PaneSizer {
-  take(size: TerminalSize): Promise<void>;
-  release(): Promise<void>;
+  claimSize(size: TerminalSize): Promise<void>;
+  releaseSize(): Promise<void>;
   /** Restores the split if another client has taken the size. */
   handleLayoutChange(): Promise<void>;
 }
@@ -27,7 +27,7 @@ type WindowState = ReturnType<typeof WINDOW_FORMAT.parse>;
 
 export function createPaneSizer(client: ControlClient, paneId: string): PaneSizer {
   const enqueue = createTaskQueue();
-  /** The window as `take` left it. */
+  /** The window as `claimSize` left it. */
   let takenWindow: WindowState | undefined;
   /** The split before the zoom. tmux does not keep its proportions through a resize. */
   let split: { window: WindowState; layout: string } | undefined;
@@ -37,7 +37,7 @@ export function createPaneSizer(client: ControlClient, paneId: string): PaneSize
     return WINDOW_FORMAT.parse(replies.at(-1)?.[0]);
   }
 
-  async function take(size: TerminalSize): Promise<void> {
+  async function claimSize(size: TerminalSize): Promise<void> {
     const window = await runAndGetWindow([]);
     const needsZoom = window.paneCount > 1 && !window.zoomed;
     if (needsZoom) {
@@ -56,7 +56,7 @@ export function createPaneSizer(client: ControlClient, paneId: string): PaneSize
     ]);
   }
 
-  async function release(): Promise<void> {
+  async function releaseSize(): Promise<void> {
     if (!takenWindow) return;
     // An ignored size still applies while no other client is attached. An unsplit window keeps it,
     // so that a client can resume, and a split one returns to the size of its layout.
@@ -83,8 +83,8 @@ export function createPaneSizer(client: ControlClient, paneId: string): PaneSize
   }
 
   return {
-    take: (size) => enqueue(() => take(size)),
-    release: () => enqueue(release),
+    claimSize: (size) => enqueue(() => claimSize(size)),
+    releaseSize: () => enqueue(releaseSize),
     handleLayoutChange: () => enqueue(handleLayoutChange),
   };
 }

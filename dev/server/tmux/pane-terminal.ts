@@ -41,7 +41,7 @@ const HISTORY_REFRESH_DELAY_MS = 1000;
 export function createPaneTerminal(options: PaneTerminalOptions): PaneTerminal {
   const { tmux, paneId, listener } = options;
   const tail = createOutputTail();
-  const history = createPaneHistory(tmux, paneId, invalidate);
+  const history = createPaneHistory(tmux, paneId, invalidateScreen);
   const pausedPaneIds = new Set<string>();
   let connection: Promise<Connection> | undefined;
   let attachedSessionId: string | undefined = options.tmuxSessionId;
@@ -85,7 +85,7 @@ export function createPaneTerminal(options: PaneTerminalOptions): PaneTerminal {
     const previous = connection;
     handleDisconnect();
     await previous
-      ?.then(({ client, sizer }) => sizer.release().finally(() => client.close()))
+      ?.then(({ client, sizer }) => sizer.releaseSize().finally(() => client.close()))
       .catch(options.reportError);
   }
 
@@ -93,10 +93,10 @@ export function createPaneTerminal(options: PaneTerminalOptions): PaneTerminal {
     connection = undefined;
     attachedSessionId = undefined;
     tail.clear();
-    invalidate();
+    invalidateScreen();
   }
 
-  function invalidate(): void {
+  function invalidateScreen(): void {
     if (!validSize || isClosed) return;
     validSize = undefined;
     listener.onInvalidate();
@@ -127,7 +127,7 @@ export function createPaneTerminal(options: PaneTerminalOptions): PaneTerminal {
       client.run(commands, () => {
         isSkippingBacklog = false;
         tail.clear();
-        invalidate();
+        invalidateScreen();
       }),
     );
   }
@@ -160,7 +160,7 @@ export function createPaneTerminal(options: PaneTerminalOptions): PaneTerminal {
     needsSnapshot: (state: PaneState) => boolean,
   ): Promise<void> {
     await client.run([PANE_STATE_FORMAT.getCommand(paneId)], ([reply]) => {
-      if (needsSnapshot(PANE_STATE_FORMAT.parse(reply?.[0]))) invalidate();
+      if (needsSnapshot(PANE_STATE_FORMAT.parse(reply?.[0]))) invalidateScreen();
     });
   }
 
@@ -194,11 +194,11 @@ export function createPaneTerminal(options: PaneTerminalOptions): PaneTerminal {
     },
     async setSize(size) {
       const { client, sizer } = await getConnection();
-      await sizer.take(size);
+      await sizer.claimSize(size);
       await checkState(client, hasSizeChanged);
     },
     async releaseSize() {
-      await (await connection)?.sizer.release();
+      await (await connection)?.sizer.releaseSize();
     },
     async writeInput(kind, data) {
       if (kind === "paste") return pasteText(tmux, paneId, data);
