@@ -88,7 +88,7 @@ describe("hidden input", () => {
   ])("is not drawn at %s straight after an echoing line", async (_name, options) => {
     const terminal = await openWithScript(`echo Ready; read ${options}; read -s ${options} secret`);
     await terminal.runCommand("./ask");
-    await terminal.waitForScreen(/Ready(\nValue:)?$/);
+    await terminal.waitForScreen(options ? /Ready\nValue:$/ : /Ready$/);
     await terminal.runCommand("name");
     await terminal.waitForScreen(options ? /name\nValue:$/ : /name$/);
     await terminal.waitUntilEchoIsOff();
@@ -100,7 +100,10 @@ describe("hidden input", () => {
 
   test("is not drawn when it is typed in the same round trip as its command", async () => {
     const terminal = await openWithScript("read -sp 'Password: ' secret");
-    terminal.type("./ask\rHUNTER\r");
+    terminal.type("./ask\rHUNTER");
+    // An Enter that arrives while readline holds the tty stays a CR, which does not end `read`.
+    await terminal.waitForScreen(/Password:/);
+    terminal.type("\r");
     await terminal.waitForScreen(/got HUNTER/);
     expect(terminal.takeDrawnTexts().join()).not.toMatch(/[A-Z]/);
   });
