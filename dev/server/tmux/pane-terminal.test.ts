@@ -8,7 +8,8 @@ function expectText(phone: TestPhone, text: string | RegExp) {
 
 test("shows the phone's input on a desktop client", async () => {
   const { attach, tmux, paneId } = await servePane();
-  const desktop = await tmux.attachDesktop(paneId);
+  // Both clients keep the pane's size, because bash redraws its line when a resize reaches it.
+  const desktop = await tmux.attachDesktop(paneId, { columnCount: 50, rowCount: 20 });
   await (await attach()).type("echo $((6*7))\r");
   await waitUntil(async () => expect(await desktop.captureScreen()).toMatch(/^42\b/m));
 });
