@@ -18,8 +18,7 @@ test("restores the session and its transcript after a restart", async ({
   await agent.expectSession({ status: "finished", title: "Create a file" });
   const [session, entries] = [await agent.getSession(), await agent.getEntries()];
 
-  await workstation.stopServer();
-  await workstation.startServer();
+  await workstation.restartServer();
 
   expect(await agent.getSession()).toEqual({ ...session, lastActivityAt: expect.any(String) });
   expect(await agent.getEntries()).toEqual(entries);

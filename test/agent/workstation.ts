@@ -51,6 +51,10 @@ export async function startWorkstation() {
   let server = await spawnDevServer([...serverArguments, "--port", "0"], serverEnv);
   const { url } = server;
 
+  async function startServer() {
+    server = await spawnDevServer([...serverArguments, "--port", new URL(url).port], serverEnv);
+  }
+
   return {
     url,
     token,
@@ -63,9 +67,8 @@ export async function startWorkstation() {
       await createCodexHome(accountDirectory, model.url, homeDirectory);
     },
     stopServer: () => server.stop(),
-    async startServer() {
-      server = await spawnDevServer([...serverArguments, "--port", new URL(url).port], serverEnv);
-    },
+    startServer,
+    restartServer: () => server.stop().then(startServer),
     async close() {
       await server.stop();
       model.close();

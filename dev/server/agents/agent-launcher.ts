@@ -7,7 +7,7 @@ import { z } from "zod";
 
 import { getSetOptionCommand } from "../tmux/pane-list";
 import { getChildEnvironment, type TmuxCli } from "../tmux/tmux-cli";
-import { startTmuxSession } from "../tmux/tmux-session";
+import { getRequestIdArguments, startTmuxSession } from "../tmux/tmux-session";
 import type { ManagedAccount } from "./accounts";
 import { FIRST_PROMPT_FILE, normalizeMessage } from "./agent-session";
 import { HOOK_COMMAND, HOOK_DIRECTORY_VARIABLE } from "./hook-directory";
@@ -24,6 +24,7 @@ export const launchRecordSchema = z.object({
 export type LaunchRecord = z.infer<typeof launchRecordSchema>;
 
 export interface LaunchRequest {
+  requestId: string;
   account: ManagedAccount;
   directory: string;
   firstPrompt: string | undefined;
@@ -36,7 +37,7 @@ const INITIAL_SIZE_OPTIONS = ["-x", "120", "-y", "50"];
 export async function launchAgent(
   tmux: TmuxCli,
   stateRoot: string,
-  { account, directory, firstPrompt }: LaunchRequest,
+  { requestId, account, directory, firstPrompt }: LaunchRequest,
 ): Promise<string> {
   const { agent, homeDirectory } = account;
   const message = firstPrompt?.trim() && normalizeMessage(firstPrompt);
@@ -58,6 +59,7 @@ export async function launchAgent(
   const agentArguments = await agent.getArguments({ programPath, hookCommand: HOOK_COMMAND, env });
   const assignments = Object.entries(variables).map(([name, value]) => `${name}=${value}`);
   const command = ["env", ...assignments, programPath, ...agentArguments];
+  const sessionOptions = [...INITIAL_SIZE_OPTIONS, ...getRequestIdArguments(requestId)];
   const target = `=${record.launchId}:`;
 
   await mkdir(stateDirectory, { recursive: true, mode: 0o700 });
@@ -66,7 +68,7 @@ export async function launchAgent(
     return await startTmuxSession(
       tmux,
       directory,
-      ["-s", record.launchId, ...INITIAL_SIZE_OPTIONS, ...command],
+      ["-s", record.launchId, ...sessionOptions, ...command],
       [
         getSetOptionCommand(target, "agent", JSON.stringify(record)),
         // A crash leaves its message on the screen, and a normal exit ends the session.

@@ -19,7 +19,10 @@ import { createAgentSession, type AgentSession } from "./agent-session";
 import { parseJson } from "./json-parser";
 
 /** The agents that run in tmux panes, and the accounts that they can be started under. */
-export interface AgentManager extends Pick<Backend, "getAccounts" | "getAgentTypes"> {
+export interface AgentManager extends Pick<
+  Backend,
+  "getAccounts" | "getAgentTypes" | "hasEarlierReply"
+> {
   /** Resolves to the new session's id. */
   launch(accountId: string, request: Omit<LaunchRequest, "account">): Promise<string>;
   /** Returns the fields that make a pane an agent session, or undefined for any other pane. */
@@ -95,6 +98,8 @@ export function createAgentManager(options: AgentManagerOptions): AgentManager {
           return { id, label, agentType: agent.type.id, windows };
         }),
       ),
+    hasEarlierReply: async (sessionId, requestId) =>
+      runningAgents.get(sessionId)?.session.hasEarlierReply(requestId) ?? false,
     launch(accountId, request) {
       const account = accounts.find(({ id }) => id === accountId);
       if (!account) throw new ApiError("notFound", `account "${accountId}" does not exist`);

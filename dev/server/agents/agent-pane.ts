@@ -4,15 +4,17 @@ import { ApiError } from "@/lib/protocol/api-error";
 
 import { getCaptureCommands, parseCapture } from "../tmux/pane-capture";
 import { getExitModeCommand, pasteText } from "../tmux/pane-input";
-import type { TmuxCli } from "../tmux/tmux-cli";
+import type { TmuxCli, TmuxCommand } from "../tmux/tmux-cli";
 import type { Agent, AgentScreen } from "./agent";
 import type { AgentLog } from "./agent-log";
 
 /** Operates an agent's terminal interface. Each step checks the screen before and after its keys. */
 export interface AgentPane {
   readScreen(): Promise<AgentScreen>;
-  /** `onPasted` is called once the text is in the composer, where a failure leaves it. */
-  sendMessage(text: string, onPasted: () => Promise<void> | void): Promise<void>;
+  /** Resolves once `text` is in the composer, where a later failure leaves it. */
+  pasteMessage(text: string): Promise<void>;
+  /** tmux runs `commands` together with the key, even if this process ends meanwhile. */
+  submitMessage(commands?: TmuxCommand[]): Promise<void>;
   answerApproval(approvalId: string, key: string): Promise<void>;
   sendKey(key: string): Promise<void>;
 }
@@ -63,19 +65,20 @@ export function createAgentPane(
     if (type !== expectedType) throw new ApiError("conflict", refusalByScreenType[type]);
   }
 
-  async function sendKey(key: string): Promise<void> {
-    await tmux.run([getExitModeCommand(paneId), ["send-keys", "-t", paneId, key]]);
+  async function sendKey(key: string, commands: TmuxCommand[] = []): Promise<void> {
+    await tmux.run([getExitModeCommand(paneId), ["send-keys", "-t", paneId, key], ...commands]);
   }
 
   return {
     readScreen,
     sendKey,
-    async sendMessage(text, onPasted) {
+    async pasteMessage(text) {
       await requireScreen("emptyComposer", ["other"]);
       await pasteText(tmux, paneId, agent.escapeReply(text));
       await requireScreen("draft", ["emptyComposer", "other"]);
-      await onPasted();
-      await sendKey(agent.keys.submit);
+    },
+    async submitMessage(commands) {
+      await sendKey(agent.keys.submit, commands);
       const { type } = await waitForScreen((screen) => screen.type !== "draft");
       if (type === "draft") throw new ApiError("conflict", refusalByScreenType.draft);
     },

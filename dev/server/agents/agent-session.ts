@@ -15,6 +15,7 @@ import type { TmuxCli } from "../tmux/tmux-cli";
 import type { Agent, AgentScreen, Approval } from "./agent";
 import { createAgentLog } from "./agent-log";
 import { createAgentPane } from "./agent-pane";
+import { createReplyReceipts } from "./reply-receipts";
 
 /** One running agent. Its operations never overlap. */
 export interface AgentSession {
@@ -22,6 +23,8 @@ export interface AgentSession {
   getTitle(): string;
   /** Brings the session's status and transcript in the registry up to date. */
   refresh(pane: Pane): Promise<void>;
+  /** True if an earlier dev server delivered the reply. */
+  hasEarlierReply(requestId: string): Promise<boolean>;
   sendReply(request: ReplyRequest): Promise<void>;
   sendAnswer(request: AnswerRequest): Promise<void>;
   interrupt(): Promise<void>;
@@ -53,18 +56,20 @@ export function createAgentSession(options: AgentSessionOptions): AgentSession {
   const log = createAgentLog(agent, stateDirectory, appendEntry);
   const agentPane = createAgentPane(tmux, paneId, agent, log);
   const firstPromptPath = path.join(stateDirectory, FIRST_PROMPT_FILE);
-  /** Replies that the agent has not yet written to its transcript. */
-  const pendingReplies: ReplyRequest[] = [];
+  const receipts = createReplyReceipts(tmux, paneId);
   let title: string | undefined;
   let unknownDialog: { id: string; firstSeenTimeMs: number } | undefined;
+
+  /** Every operation can replay the log, whose entries need the receipts. */
+  function runOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return enqueue(() => receipts.restore().then(operation));
+  }
 
   function appendEntry(entry: NewEntry): void {
     if (entry.role !== "user") return registry.appendEntry(sessionId, entry);
     const text = entry.text.trim();
     title ??= createTitle(text);
-    const replyIndex = pendingReplies.findIndex((reply) => reply.text === text);
-    const requestId =
-      replyIndex === -1 ? undefined : pendingReplies.splice(replyIndex, 1)[0]?.requestId;
+    const requestId = receipts.takeRequestId(text, entry.createdAt);
     registry.appendEntry(sessionId, { ...entry, text, requestId });
   }
 
@@ -113,27 +118,31 @@ export function createAgentSession(options: AgentSessionOptions): AgentSession {
 
   async function sendFirstPrompt(): Promise<void> {
     if (!existsSync(firstPromptPath)) return;
-    await agentPane.sendMessage(await readFile(firstPromptPath, "utf8"), () => rm(firstPromptPath));
+    await agentPane.pasteMessage(await readFile(firstPromptPath, "utf8"));
+    await rm(firstPromptPath);
+    await agentPane.submitMessage();
   }
 
   return {
     getTitle: () => title ?? agent.type.displayName,
-    refresh: (pane) => enqueue(() => refresh(pane)),
+    refresh: (pane) => runOperation(() => refresh(pane)),
+    hasEarlierReply: (requestId) => runOperation(async () => receipts.isRestored(requestId)),
     sendReply: ({ requestId, text }) =>
-      enqueue(async () => {
+      runOperation(async () => {
         const reply = { requestId, text: normalizeMessage(text) };
         await sendFirstPrompt();
-        await agentPane.sendMessage(reply.text, () => void pendingReplies.push(reply));
+        await agentPane.pasteMessage(reply.text);
+        await agentPane.submitMessage([receipts.add(reply)]);
       }),
     sendAnswer: ({ inputRequestId, optionId }) =>
-      enqueue(() =>
+      runOperation(() =>
         agentPane.answerApproval(
           inputRequestId,
           optionId === "allow" ? agent.keys.allow : agent.keys.deny,
         ),
       ),
     interrupt: () =>
-      enqueue(async () => {
+      runOperation(async () => {
         // The key has another meaning once the turn has ended.
         const screen = await agentPane.readScreen();
         if (screen.type !== "dialog" && log.getTurn()?.status !== "running") return;

@@ -20,9 +20,13 @@ export interface Pane {
   hasExitStatus: boolean;
   /** The value of the `agent` pane option, or "" if it is not set. */
   agentOption: string;
+  /** The `requestId` that created the pane's tmux session, or "". */
+  createRequestId: string;
 }
 
 export const SESSION_ID_FORMAT = "#{pid}-#{s/%//:pane_id}";
+/** In the environment of a tmux session, because `new-session` can set that but no option. */
+export const REQUEST_ID_VARIABLE = "PANEHOP_REQUEST_ID";
 
 const FORMATS = {
   sessionId: SESSION_ID_FORMAT,
@@ -35,6 +39,7 @@ const FORMATS = {
   exitStatus: "#{pane_dead_status}#{pane_dead_signal}",
   customTitle: "#{@panehop-title}",
   agentOption: "#{@panehop-agent}",
+  createRequestId: `#{${REQUEST_ID_VARIABLE}}`,
   // tmux's defaults say nothing about a pane: a window is named by its command, a pane by the host.
   windowName: "#{?automatic-rename,,#{window_name}}",
   paneTitle: "#{?#{==:#{pane_title},#{host}},,#{pane_title}}",
@@ -65,20 +70,13 @@ export async function listPanes(tmux: TmuxCli): Promise<Pane[]> {
   return Array.from(panes.values());
 }
 
-/** Stores `value` with the pane, so that it outlives this process. Encoding keeps it inert. */
+/** Stores `value` with the pane, so that it outlives this process. */
 export function getSetOptionCommand(
   paneId: string,
   name: "title" | "agent",
   value: string,
 ): TmuxCommand {
-  return [
-    "set-option",
-    "-p",
-    "-t",
-    paneId,
-    `@panehop-${name}`,
-    Buffer.from(value).toString("base64"),
-  ];
+  return ["set-option", "-p", "-t", paneId, `@panehop-${name}`, encodeOption(value)];
 }
 
 function createPane(fields: PaneFields): Pane {
@@ -96,9 +94,15 @@ function createPane(fields: PaneFields): Pane {
     isDead: fields.dead === "1",
     hasExitStatus: fields.exitStatus !== "",
     agentOption: decodeOption(fields.agentOption),
+    createRequestId: decodeOption(fields.createRequestId),
   };
 }
 
-function decodeOption(value: string): string {
+/** Encoding keeps a client's text inert in a tmux argument. */
+export function encodeOption(value: string): string {
+  return Buffer.from(value).toString("base64");
+}
+
+export function decodeOption(value: string): string {
   return Buffer.from(value, "base64").toString();
 }

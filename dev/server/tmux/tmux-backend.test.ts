@@ -135,6 +135,18 @@ describe("session management", () => {
     await expectProjects((await startTestBackend(tmux)).api, { project: ["Migration"] });
   });
 
+  test("creates one session for a request that is repeated after a restart", async () => {
+    const { api, tmux, close } = await servePane();
+    const projectId = (await api.getProjects()).projects[0].id;
+    const request = { requestId: HOSTILE_TEXT, projectId, kind: "terminal" } as const;
+    const { id } = await api.createSession(request);
+    await close();
+
+    const session = await (await startTestBackend(tmux)).api.createSession(request);
+
+    expect(session.id).toBe(id);
+  });
+
   test("ends only the pane of the session", async () => {
     const { api, tmux, paneId, sessionId } = await servePane();
     const otherPaneId = await tmux.run("split-window", "-t", paneId, "-P", "-F", "#{pane_id}");

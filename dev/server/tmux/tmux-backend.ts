@@ -21,7 +21,7 @@ import { createPaneTerminal, type PaneTerminal } from "./pane-terminal";
 import { getPathId } from "./project-directory";
 import { readServerConfig } from "./server-config";
 import { createTmuxCli, type TmuxCli } from "./tmux-cli";
-import { startTmuxSession } from "./tmux-session";
+import { getRequestIdArguments, startTmuxSession } from "./tmux-session";
 
 export interface TmuxBackendOptions {
   /** Omitted to serve the user's default tmux server. */
@@ -80,12 +80,19 @@ export async function createTmuxBackend(options: TmuxBackendOptions): Promise<Tm
     );
   }
 
+  function startSession(request: CreateSessionRequest): Promise<string> {
+    const { requestId, projectId } = request;
+    const directory = monitor.getProjectDirectory(projectId);
+    return request.kind === "agent"
+      ? agents.launch(request.accountId, { requestId, directory, firstPrompt: request.firstPrompt })
+      : startTmuxSession(tmux, directory, getRequestIdArguments(requestId));
+  }
+
   async function createSession(request: CreateSessionRequest): Promise<string> {
-    const directory = monitor.getProjectDirectory(request.projectId);
-    const sessionId =
-      request.kind === "agent"
-        ? await agents.launch(request.accountId, { directory, firstPrompt: request.firstPrompt })
-        : await startTmuxSession(tmux, directory);
+    // An earlier dev server may have created the session and stopped before it responded.
+    const panes = await monitor.refresh();
+    const createdPane = panes.find((pane) => pane.createRequestId === request.requestId);
+    const sessionId = createdPane?.sessionId ?? (await startSession(request));
     if (request.title !== undefined) await renameSession(sessionId, request.title);
     await monitor.refresh();
     return sessionId;
@@ -108,6 +115,7 @@ export async function createTmuxBackend(options: TmuxBackendOptions): Promise<Tm
       await tmux.run([["kill-pane", "-t", paneId]]);
       await monitor.refresh();
     },
+    hasEarlierReply: agents.hasEarlierReply,
     sendReply: async (sessionId, request) =>
       agents.getSession(await monitor.getPane(sessionId)).sendReply(request),
     sendAnswer: async (sessionId, request) =>

@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 
 import { ApiError } from "@/lib/protocol/api-error";
 
-import { SESSION_ID_FORMAT } from "./pane-list";
+import { encodeOption, REQUEST_ID_VARIABLE, SESSION_ID_FORMAT } from "./pane-list";
 import type { TmuxCli, TmuxCommand } from "./tmux-cli";
 
 /**
@@ -19,4 +19,9 @@ export async function startTmuxSession(
   // The directory is the client's own, because tmux would expand formats in the argument of -c.
   const command = ["new-session", "-d", "-P", "-F", SESSION_ID_FORMAT, ...sessionArguments];
   return (await tmux.run([command, ...setupCommands], { directory })).trim();
+}
+
+/** Returns the `sessionArguments` that set the `createRequestId` of the new session's pane. */
+export function getRequestIdArguments(requestId: string): string[] {
+  return ["-e", `${REQUEST_ID_VARIABLE}=${encodeOption(requestId)}`];
 }

@@ -35,7 +35,9 @@ export function createAgentControl(registry: SessionRegistry, backend: Backend):
   return {
     sendReply: (sessionId, request) =>
       runReplyOnce(JSON.stringify([sessionId, request.requestId]), () =>
-        enqueueAgentTask(sessionId, async ({ inputRequest }) => {
+        enqueueAgentTask(sessionId, async () => {
+          if (await backend.hasEarlierReply?.(sessionId, request.requestId)) return;
+          const { inputRequest } = registry.getSession(sessionId);
           // The app shows these two messages to the user.
           if (inputRequest?.requiresTerminal) {
             throw new ApiError("conflict", "Answer the agent's question in the terminal first.");

@@ -29,6 +29,8 @@ export interface Backend {
    * session never overlap.
    */
   sendReply(sessionId: string, request: ReplyRequest): Promise<void>;
+  /** True if the reply was delivered before this host started. Omitted if no session outlives a host. */
+  hasEarlierReply?(sessionId: string, requestId: string): Promise<boolean>;
   /** Called only for the pending input request. If it is still pending afterwards, the host sets `running`. */
   sendAnswer(sessionId: string, request: AnswerRequest): Promise<void>;
   /** Called only for an agent session whose status is `running` or `needsInput`. */

@@ -9,16 +9,21 @@ export async function hasReplyArrived(api: ServerApi, reply: PendingReply): Prom
   let before: string | undefined;
   do {
     const page = await api.getTranscript(reply.sessionId, { before, limit: PAGE_SIZE });
-    const previousIndex = page.entries.findIndex(({ id }) => id === reply.previousEntryId);
-    const newerEntries = page.entries.slice(previousIndex + 1);
-    if (newerEntries.some((entry) => isEntryOfReply(entry, reply))) return true;
-    before = page.hasMore && previousIndex === -1 ? page.entries[0]?.id : undefined;
+    if (includesReply(page.entries, reply)) return true;
+    const isLastPage = !page.hasMore || page.entries.some(({ id }) => id === reply.previousEntryId);
+    before = isLastPage ? undefined : page.entries[0]?.id;
   } while (before !== undefined);
   return false;
 }
 
-/** A restarted server rebuilds its entries from the agent's log, which has no `requestId`. */
-function isEntryOfReply({ role, requestId, text }: TranscriptEntry, reply: PendingReply): boolean {
-  if (requestId !== undefined) return requestId === reply.requestId;
-  return role === "user" && text === reply.text;
+/** Searches consecutive `entries`, except those that the app had when the reply was written. */
+export function includesReply(entries: TranscriptEntry[], reply: PendingReply): boolean {
+  const previousIndex = entries.findIndex(({ id }) => id === reply.previousEntryId);
+  return entries.slice(previousIndex + 1).some((entry) => isEntryOfReply(entry, reply));
+}
+
+/** A restarted server may rebuild its entries from the agent's log, which has no `requestId`. */
+function isEntryOfReply(entry: TranscriptEntry, reply: PendingReply): boolean {
+  if (entry.requestId !== undefined) return entry.requestId === reply.requestId;
+  return entry.sessionId === reply.sessionId && entry.role === "user" && entry.text === reply.text;
 }

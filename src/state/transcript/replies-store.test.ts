@@ -3,6 +3,7 @@ import { when } from "@legendapp/state";
 import { ApiError } from "@/lib/protocol/api-error";
 
 import {
+  addAgent,
   AGENT_ID,
   appendMessages,
   createMessageTexts,
@@ -178,6 +179,39 @@ describe("a retry on a server that has forgotten the requestId", () => {
     await waitForState(replies, "sent");
 
     expect(api.sendReply).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe("a sent reply on a server that has forgotten the requestId", () => {
+  /** Leaves one sent reply, "yes", that the agent has not logged, after an earlier "yes". */
+  async function createSentReply() {
+    const fixture = await createTranscriptFixture();
+    fixture.backend.appendEntry(AGENT_ID, { role: "user", text: "yes" });
+    const transcript = fixture.open();
+    await transcript.refresh();
+    fixture.api.sendReply = async () => {};
+    fixture.replies.sendReply(AGENT_ID, "yes");
+    await waitForState(fixture.replies, "sent");
+    return { ...fixture, transcript };
+  }
+
+  test("is replaced by a later entry with its text", async () => {
+    const { backend, replies, transcript } = await createSentReply();
+
+    backend.appendEntry(AGENT_ID, { role: "user", text: "yes" });
+    await transcript.refresh();
+
+    expect(getStates(replies)).toEqual([]);
+  });
+
+  test("is not replaced by an entry of another session", async () => {
+    const { backend, open, replies } = await createSentReply();
+    addAgent(backend, { id: "other" });
+
+    backend.appendEntry("other", { id: "other-entry", role: "user", text: "yes" });
+    await open("other").waitForText("yes");
+
+    expect(getStates(replies)).toEqual(["sent"]);
   });
 });
 

@@ -6,7 +6,7 @@ import { getByteLength, MAX_TEXT_BYTES } from "@/lib/protocol/limits";
 import type { TranscriptEntry } from "@/lib/protocol/records";
 import { createTaskQueue } from "@/lib/task-queue";
 import { pendingReplySchema, type PendingReply } from "@/lib/transcript/pending-reply";
-import { hasReplyArrived } from "@/lib/transcript/reply-lookup";
+import { hasReplyArrived, includesReply } from "@/lib/transcript/reply-lookup";
 import type { ProjectsStore } from "@/state/server/projects-store";
 import type { ServerContext } from "@/state/server/server-context";
 import type { ReadonlyValue } from "@/state/value";
@@ -80,7 +80,7 @@ export function createRepliesStore(
     setState(requestId, "sent");
   }
 
-  /** Repeating the `requestId` is not enough, because a restarted server no longer has it. */
+  /** Repeating the `requestId` is not enough, because a restarted server may no longer have it. */
   async function repostReply(reply: PendingReply): Promise<void> {
     if (!(await request((api) => hasReplyArrived(api, reply)))) return postReply(reply);
     retainReplies(({ requestId }) => requestId !== reply.requestId);
@@ -140,7 +140,12 @@ export function createRepliesStore(
     },
     moveToDraft,
     confirmReplies(entries) {
-      retainReplies(({ requestId }) => !entries.some((entry) => entry.requestId === requestId));
+      // Equal text is enough only for a reply that the server has accepted, which cannot be lost.
+      retainReplies((reply) =>
+        reply.state === "sent"
+          ? !includesReply(entries, reply)
+          : !entries.some(({ requestId }) => requestId === reply.requestId),
+      );
     },
     retainReplies,
   };
