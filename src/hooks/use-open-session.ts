@@ -1,7 +1,11 @@
 import { router, type Href } from "expo-router";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Session } from "@/lib/protocol/records";
+import { estimateViewSize } from "@/lib/terminal/screen-layout";
 
+import { useIsCompactLandscape } from "./use-is-compact-landscape";
 import { useStores } from "./use-stores";
 
 type SessionView = "terminal" | "transcript";
@@ -16,9 +20,33 @@ export function useOpenSession(): (
   session: Pick<Session, "id" | "kind">,
 ) => void {
   const { profiles } = useStores();
+  const openTerminal = useOpenTerminal();
   return (profileId, { id, kind }) => {
     if (router.canDismiss()) router.dismissAll();
     profiles.setActiveProfile(profileId);
-    router.navigate(getSessionHref(kind === "agent" ? "transcript" : "terminal", profileId, id));
+    if (kind === "agent") router.navigate(getSessionHref("transcript", profileId, id));
+    else openTerminal(profileId, id);
+  };
+}
+
+/** Returns a function that opens a terminal over the current screen, and attaches while it mounts. */
+export function useOpenTerminal(): (profileId: string, sessionId: string) => void {
+  const { servers, settings, isDemo } = useStores();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isCompactLandscape = useIsCompactLandscape();
+
+  return (profileId, sessionId) => {
+    const server = servers.getServer(profileId);
+    const session = server?.projects.index$.peek()?.sessions.get(sessionId);
+    const view = estimateViewSize({
+      window,
+      insets,
+      isCompactLandscape,
+      hasDemoRibbon: isDemo,
+      hasBanner: session?.usesFallbackAccount ?? false,
+    });
+    server?.terminals.preloadTerminal(sessionId, view, settings.settings$.peek().fontSize);
+    router.navigate(getSessionHref("terminal", profileId, sessionId));
   };
 }

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import SquareTerminal from "lucide-react-native/icons/square-terminal";
 import { useState, type ReactNode } from "react";
@@ -11,7 +10,7 @@ import { playConfirmationHaptic } from "@/components/ui/haptics";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { colors, radius, spacing } from "@/constants/theme";
-import { getSessionHref } from "@/hooks/use-open-session";
+import { useOpenTerminal } from "@/hooks/use-open-session";
 import { useIsConnected, useServer } from "@/hooks/use-server";
 import { hasErrorCode } from "@/lib/protocol/api-error";
 import type { InputRequest } from "@/lib/protocol/records";
@@ -38,6 +37,7 @@ export function InputRequestCard({
 }: InputRequestCardProps): ReactNode {
   const { id: inputRequestId, question, detail, options, requiresTerminal } = inputRequest;
   const { profileId, request, toasts } = useServer();
+  const openTerminal = useOpenTerminal();
   const isConnected = useIsConnected();
   const [chosenOptionId, setChosenOptionId] = useState<string>();
   const isInline =
@@ -69,7 +69,7 @@ export function InputRequestCard({
         <Button
           icon={SquareTerminal}
           label="Answer in the terminal"
-          onPress={() => router.navigate(getSessionHref("terminal", profileId, sessionId))}
+          onPress={() => openTerminal(profileId, sessionId)}
         />
       )}
       {!requiresTerminal && options.length === 0 && (

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import SquareTerminal from "lucide-react-native/icons/square-terminal";
 import type { ReactNode } from "react";
 
@@ -10,7 +9,7 @@ import { Screen } from "@/components/ui/screen";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useLastDefined } from "@/hooks/use-last-defined";
 import { useMarkSessionOpen } from "@/hooks/use-mark-session-open";
-import { getSessionHref } from "@/hooks/use-open-session";
+import { useOpenTerminal } from "@/hooks/use-open-session";
 import { useRouteParam } from "@/hooks/use-route-param";
 import { useServer, useSession } from "@/hooks/use-server";
 import type { Session } from "@/lib/protocol/records";
@@ -21,6 +20,7 @@ import { useTranscript } from "./use-transcript";
 export function TranscriptScreen(): ReactNode {
   const sessionId = useRouteParam("sessionId") ?? "";
   const { profileId } = useServer();
+  const openTerminal = useOpenTerminal();
   const session = useSession(sessionId);
   const lastSession = useLastDefined(session);
   const transcript = useTranscript(sessionId);
@@ -39,7 +39,7 @@ export function TranscriptScreen(): ReactNode {
               <IconButton
                 icon={SquareTerminal}
                 label="Open terminal"
-                onPress={() => router.navigate(getSessionHref("terminal", profileId, sessionId))}
+                onPress={() => openTerminal(profileId, sessionId)}
               />
               <SessionMenuButton session={session} />
             </>

@@ -5,7 +5,7 @@ import { createToastStore } from "@/state/toast-store";
 import { createFakePhone } from "../../../test/fakes/fake-phone";
 import { addCleanup } from "../../../test/support/cleanup";
 import { INPUT_WARNING_DELAY_MS } from "./terminal-store";
-import { createTerminalsStore } from "./terminals-store";
+import { createTerminalsStore, PRELOAD_TIMEOUT_MS } from "./terminals-store";
 
 const SESSION_ID = "dotfiles-shell";
 const FULL_VIEW = { width: 390, height: 680 };
@@ -126,6 +126,72 @@ describe("attachment", () => {
     await advanceTime();
 
     expect(calls).toEqual(["attach 47x40", "detach"]);
+  });
+});
+
+describe("preloading", () => {
+  async function preloadTerminal() {
+    const fixture = await createFixture();
+    fixture.terminals.preloadTerminal(SESSION_ID, FULL_VIEW, 13);
+    await advanceTime();
+    return fixture;
+  }
+
+  function mountScreen(terminals, view = FULL_VIEW) {
+    const terminal = terminals.createTerminal(SESSION_ID);
+    const deactivate = terminal.activate();
+    terminal.setLayout(view, 13);
+    return deactivate;
+  }
+
+  test("attaches before a screen exists", async () => {
+    const { calls } = await preloadTerminal();
+
+    expect(calls).toEqual(["attach 47x40"]);
+  });
+
+  test("hands its attachment to the screen", async () => {
+    const { terminals, calls } = await preloadTerminal();
+
+    mountScreen(terminals);
+    await jest.advanceTimersByTimeAsync(PRELOAD_TIMEOUT_MS);
+
+    expect(calls).toEqual(["attach 47x40"]);
+  });
+
+  test("resizes once if the measured size differs from the estimate", async () => {
+    const { terminals, calls } = await preloadTerminal();
+
+    mountScreen(terminals, { ...FULL_VIEW, height: 650 });
+    await advanceTime();
+
+    expect(calls).toEqual(["attach 47x40", "resize 47x38"]);
+  });
+
+  test("detaches as soon as the screen is left", async () => {
+    const { terminals, calls } = await preloadTerminal();
+    const deactivate = mountScreen(terminals);
+
+    deactivate();
+
+    expect(calls).toEqual(["attach 47x40", "detach"]);
+  });
+
+  test("detaches if no screen follows", async () => {
+    const { calls } = await preloadTerminal();
+
+    await jest.advanceTimersByTimeAsync(PRELOAD_TIMEOUT_MS);
+
+    expect(calls).toEqual(["attach 47x40", "detach"]);
+  });
+
+  test("leaves the channel to a terminal that is open", async () => {
+    const { terminals, calls } = await openTerminal();
+
+    terminals.preloadTerminal("dev-server", FULL_VIEW, 13);
+    await advanceTime();
+
+    expect(calls).toEqual(["attach 47x40"]);
   });
 });
 

@@ -22,7 +22,7 @@ export interface TerminalStore {
   page: TerminalPageStore;
   input: TerminalInputStore;
   setLayout: (view: Dimensions, fontSize: number) => void;
-  /** Keeps the terminal attached while the app is in the foreground, until it is unsubscribed. */
+  /** Keeps the terminal attached while the app is in the foreground, until every caller unsubscribes. */
   activate: () => Unsubscribe;
   discardQueuedInput: () => void;
 }
@@ -52,12 +52,12 @@ export function createTerminalStore(
   link.subscribeToStatus(linkStatus$.set);
 
   let layout: { view: Dimensions; fontSize: number } | undefined;
-  let isActive = false;
+  let activationCount = 0;
   let resizeTimer: ReturnType<typeof setTimeout> | undefined;
 
   function updateAttachment(): void {
     clearTimeout(resizeTimer);
-    if (layout && isActive && adapters.lifecycle.isForeground()) {
+    if (layout && activationCount > 0 && adapters.lifecycle.isForeground()) {
       link.attach(getGridSize(layout.view, layout.fontSize));
     } else {
       link.detach();
@@ -68,7 +68,7 @@ export function createTerminalStore(
   function scheduleInputWarning(): void {
     if (!link.hasPendingInput()) return;
     setTimeout(() => {
-      if (isActive || !link.hasPendingInput()) return;
+      if (activationCount > 0 || !link.hasPendingInput()) return;
       toasts.showToast("Your last keys may not have arrived. Check the terminal.");
     }, INPUT_WARNING_DELAY_MS);
   }
@@ -86,12 +86,13 @@ export function createTerminalStore(
       resizeTimer = setTimeout(updateAttachment, RESIZE_DELAY_MS);
     },
     activate() {
-      isActive = true;
+      activationCount++;
       updateAttachment();
-      const unsubscribe = adapters.lifecycle.subscribe(updateAttachment);
+      // Each activation needs a listener of its own, because an emitter holds a function once.
+      const unsubscribe = adapters.lifecycle.subscribe(() => updateAttachment());
       return () => {
         unsubscribe();
-        isActive = false;
+        activationCount--;
         updateAttachment();
         scheduleInputWarning();
       };
