@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useState } from "react"
 import { Text, View } from "react-native";
 
 import type { TerminalWebViewProps } from "@/adapters/terminal-web-view";
-import { parsePageCommand } from "@/lib/terminal/page-messages";
+import { parsePageCommand } from "@/lib/terminal/page-commands";
 
 import { createPageModel } from "../../web/terminal/src/page-model";
 import { getVisibleLines } from "../support/terminal/terminal-page";

@@ -1,5 +1,5 @@
 import type { Adapters } from "@/adapters/adapters";
-import { parsePageCommand } from "@/lib/terminal/page-messages";
+import { parsePageCommand } from "@/lib/terminal/page-commands";
 import { createRuntime } from "@/state/runtime";
 import type { ServerStore } from "@/state/server/server-store";
 

@@ -7,7 +7,7 @@ import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { spacing } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import type { ViewState } from "@/lib/terminal/page-messages";
+import type { ViewState } from "@/lib/terminal/page-events";
 
 const MESSAGES = {
   idle: undefined,

@@ -13,7 +13,7 @@ import { applyOpacity, colors, spacing } from "@/constants/theme";
 import { useCopyText } from "@/hooks/use-copy-text";
 import { useStores } from "@/hooks/use-stores";
 import type { Dimensions } from "@/lib/terminal/grid";
-import type { PageEvent } from "@/lib/terminal/page-messages";
+import type { PageEvent } from "@/lib/terminal/page-events";
 import type { TerminalStore } from "@/state/terminal/terminal-store";
 
 import { terminalHtml } from "../../../dist/terminal/terminal-html";
@@ -69,14 +69,8 @@ export function TerminalView({ terminal, onTap, children }: TerminalViewProps): 
         onTerminate={reload}
         ref={setWebView}
       />
-      {isFrozen && (
-        <Animated.View
-          entering={FADE_IN}
-          exiting={FADE_OUT}
-          style={styles.dimmer}
-          testID="terminal-dimmer"
-        />
-      )}
+      {/* Not animated: the screen mounts frozen, and must be readable as soon as it is live. */}
+      {isFrozen && <View style={styles.dimmer} testID="terminal-dimmer" />}
       <HistoryNotice status={historyStatus} />
       <View style={[styles.footer, isFrozen && styles.fullWidth]}>
         {isScrolled && (

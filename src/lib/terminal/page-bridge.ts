@@ -2,7 +2,8 @@ import { fromByteArray } from "base64-js";
 
 import type { TerminalFrame } from "@/lib/protocol/terminal";
 
-import { type PageCommand, type PageEvent, parsePageEvent } from "./page-messages";
+import type { PageCommand } from "./page-commands";
+import { type PageEvent, parsePageEvent } from "./page-events";
 
 /** The app's end of the messages to and from one load of the terminal page. */
 export interface PageBridge {

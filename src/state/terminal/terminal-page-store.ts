@@ -4,7 +4,8 @@ import type { LruMap } from "@/lib/lru-map";
 import type { HistoryQuery } from "@/lib/protocol/requests";
 import type { TerminalFrame } from "@/lib/protocol/terminal";
 import { createPageBridge, type PageBridge } from "@/lib/terminal/page-bridge";
-import type { PageCommand, PageEvent, SavedScreen, ViewState } from "@/lib/terminal/page-messages";
+import type { PageCommand } from "@/lib/terminal/page-commands";
+import type { PageEvent, SavedScreen, ViewState } from "@/lib/terminal/page-events";
 import type { ServerContext } from "@/state/server/server-context";
 import { createValue, type ReadonlyValue } from "@/state/value";
 

@@ -2,7 +2,7 @@ import type { Unsubscribe } from "@/lib/emitter";
 import type { LruMap } from "@/lib/lru-map";
 import { type Dimensions, getGridSize } from "@/lib/terminal/grid";
 import { createTerminalLink, type TerminalLinkStatus } from "@/lib/terminal/link/terminal-link";
-import type { SavedScreen } from "@/lib/terminal/page-messages";
+import type { SavedScreen } from "@/lib/terminal/page-events";
 import type { ServerContext } from "@/state/server/server-context";
 import { createValue, type ReadonlyValue } from "@/state/value";
 

@@ -1,7 +1,7 @@
 import type { Unsubscribe } from "@/lib/emitter";
 import { createLruMap } from "@/lib/lru-map";
 import type { Dimensions } from "@/lib/terminal/grid";
-import type { SavedScreen } from "@/lib/terminal/page-messages";
+import type { SavedScreen } from "@/lib/terminal/page-events";
 import type { ServerContext } from "@/state/server/server-context";
 
 import { createTerminalStore, type TerminalStore } from "./terminal-store";

@@ -5,7 +5,7 @@ import { createConnection } from "@/lib/client/connection";
 import { createNetworkServerApi } from "@/lib/client/network-server-api";
 import { createTerminalLink } from "@/lib/terminal/link/terminal-link";
 import { createPageBridge } from "@/lib/terminal/page-bridge";
-import { parsePageCommand } from "@/lib/terminal/page-messages";
+import { parsePageCommand } from "@/lib/terminal/page-commands";
 
 import { startLinkSimulator } from "../../../dev/link-simulator/link-simulator";
 import { startServer } from "../../../dev/server/server";

@@ -3,7 +3,7 @@ import type { IMarker, Terminal } from "@xterm/headless";
 
 import type { TerminalSize } from "@/lib/protocol/terminal";
 import { createCursorLineReader, type CursorLine } from "@/lib/terminal/local-echo/cursor-line";
-import type { SavedScreen } from "@/lib/terminal/page-messages";
+import type { SavedScreen } from "@/lib/terminal/page-events";
 
 import { type CellPosition, readRow, type RowReader } from "./row";
 import { createXterm, writeToXterm } from "./xterm";

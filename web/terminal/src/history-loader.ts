@@ -1,4 +1,4 @@
-import type { ViewState } from "@/lib/terminal/page-messages";
+import type { ViewState } from "@/lib/terminal/page-events";
 
 import type { Viewport } from "./viewport";
 

@@ -1,6 +1,7 @@
 import "./style.css";
 import { colors, terminalColors } from "@/constants/theme";
-import { type PageEvent, parsePageCommand } from "@/lib/terminal/page-messages";
+import { parsePageCommand } from "@/lib/terminal/page-commands";
+import type { PageEvent } from "@/lib/terminal/page-events";
 
 import { bindInteractions } from "./interactions";
 import { createPageModel } from "./page-model";

@@ -1,5 +1,5 @@
 import type { HistoryLine } from "@/lib/protocol/records";
-import type { PageEvent } from "@/lib/terminal/page-messages";
+import type { PageEvent } from "@/lib/terminal/page-events";
 
 import { getVisibleLines } from "../../../test/support/terminal/terminal-page";
 import { waitUntil } from "../../../test/support/wait-until";

@@ -4,7 +4,8 @@ import type { HistoryPage } from "@/lib/protocol/server-api";
 import type { TerminalSize } from "@/lib/protocol/terminal";
 import { MIN_FONT_SIZE } from "@/lib/terminal/grid";
 import { createLocalEcho, type LocalEcho } from "@/lib/terminal/local-echo/local-echo";
-import type { PageCommand, PageEvent } from "@/lib/terminal/page-messages";
+import type { PageCommand } from "@/lib/terminal/page-commands";
+import type { PageEvent } from "@/lib/terminal/page-events";
 
 import { createEmulator } from "./emulator";
 import { createHistoryLoader, type HistoryLoader } from "./history-loader";
