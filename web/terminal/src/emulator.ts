@@ -1,10 +1,11 @@
 import { SerializeAddon } from "@xterm/addon-serialize";
-import type { IMarker, Terminal } from "@xterm/headless";
+import type { Terminal } from "@xterm/headless";
 
 import type { TerminalSize } from "@/lib/protocol/terminal";
 import { createCursorLineReader, type CursorLine } from "@/lib/terminal/local-echo/cursor-line";
 import type { SavedScreen } from "@/lib/terminal/page-events";
 
+import { createHistoryCounter } from "./history-counter";
 import { type CellPosition, readRow, type RowReader } from "./row";
 import { createXterm, writeToXterm } from "./xterm";
 
@@ -27,7 +28,7 @@ export interface Emulator {
   size: TerminalSize;
   write(data: Uint8Array): Promise<void>;
   getRow: RowReader;
-  /** The index of the oldest row that is still in the scrollback. */
+  /** The index of the oldest row that the emulator can show. */
   getFirstIndex(): number;
   /** The index of the screen's top row. */
   getScreenIndex(): number;
@@ -39,17 +40,24 @@ export interface Emulator {
   saveScreen(): SavedScreen;
 }
 
-export function createEmulator(size: TerminalSize, historyCursor: number): Emulator {
+export function createEmulator(size: TerminalSize, historyCursor?: number): Emulator {
   const terminal = createXterm(size, SCROLLBACK_ROW_COUNT);
   const { buffer } = terminal;
   const serializer = new SerializeAddon();
   terminal.loadAddon(serializer);
-  const getDroppedRowCount = countDroppedRows(terminal);
+  ignoreScrollbackErase(terminal);
+  const history = createHistoryCounter(terminal);
   const privateModes = trackPrivateModes(terminal);
   const hideTitles = createTitleFilter();
 
-  const getFirstIndex = (): number => historyCursor + getDroppedRowCount();
-  const getScreenIndex = (): number => getFirstIndex() + buffer.normal.baseY;
+  const getScreenIndex = (): number => (historyCursor ?? 0) + history.getRowCount();
+
+  function getFirstIndex(): number {
+    // The server supplies the rows above a gap. If it keeps no history, they close the gap instead.
+    const localRowCount =
+      historyCursor === undefined ? buffer.normal.baseY : history.getContiguousRowCount();
+    return getScreenIndex() - localRowCount;
+  }
 
   return {
     size,
@@ -95,37 +103,10 @@ export function createEmulator(size: TerminalSize, historyCursor: number): Emula
   };
 }
 
-/** Returns a function that counts the rows that have left the top of the scrollback. */
-function countDroppedRows(terminal: Terminal): () => number {
-  const { buffer, parser } = terminal;
-  let countBeforeMarker = 0;
-  // Starts on the last row of a full scrollback, and moves up by one for each dropped row.
-  let marker: IMarker | undefined;
-
-  const getCount = (): number =>
-    countBeforeMarker + (marker ? SCROLLBACK_ROW_COUNT - 1 - marker.line : 0);
-
-  function removeMarker(): void {
-    countBeforeMarker = getCount();
-    marker?.dispose();
-    marker = undefined;
-  }
-
-  terminal.onScroll(() => {
-    if (buffer.active.baseY < SCROLLBACK_ROW_COUNT || (marker && marker.line > 0)) return;
-    removeMarker();
-    marker = terminal.registerMarker(-buffer.active.cursorY - 1);
-  });
-  // A full reset (RIS) drops the whole scrollback.
-  parser.registerEscHandler({ final: "c" }, () => {
-    removeMarker();
-    countBeforeMarker += buffer.normal.baseY;
-    return false;
-  });
-  // ED 3 is ignored: a server that clears its history sends a snapshot.
+/** ED 3 erases the scrollback. A server that clears its history sends a snapshot instead. */
+function ignoreScrollbackErase({ parser }: Terminal): void {
   parser.registerCsiHandler({ final: "J" }, ([mode]) => mode === 3);
   parser.registerCsiHandler({ prefix: "?", final: "J" }, ([mode]) => mode === 3);
-  return getCount;
 }
 
 /** Returns the live set of enabled DEC private modes, not all of which xterm.js exposes. */

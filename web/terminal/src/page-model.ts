@@ -30,7 +30,7 @@ export interface PageModel {
 /** The page's state and logic, without the DOM. */
 export function createPageModel(postEvent: EventPoster): PageModel {
   // The scrollback that output goes to. The viewport receives it once its snapshot is parsed.
-  let latest = createScrollback(createEmulator({ columnCount: 1, rowCount: 1 }, 0));
+  let latest = createScrollback(createEmulator({ columnCount: 1, rowCount: 1 }));
   const viewport = createViewport(latest, MIN_FONT_SIZE);
   const selection = createSelection(viewport);
   const historyLoader = createHistoryLoader(viewport);
@@ -50,7 +50,7 @@ export function createPageModel(postEvent: EventPoster): PageModel {
   /** A new emulator starts with a clean parser, and leaves the old rows to a scrolled view. */
   function startScrollback(size: TerminalSize, historyCursor?: number): Scrollback {
     const { columnCount, rowCount } = size;
-    const emulator = createEmulator({ columnCount, rowCount }, historyCursor ?? 0);
+    const emulator = createEmulator({ columnCount, rowCount }, historyCursor);
     latest = createScrollback(emulator, historyCursor === undefined ? undefined : fetchHistory);
     return latest;
   }
