@@ -86,7 +86,12 @@ export function Key({
 const NATURAL_LINE_HEIGHT = { lineHeight: undefined };
 
 const styles = StyleSheet.create({
-  target: { flex: 1, padding: spacing.xxs, borderRadius: radius.sm + spacing.xxs },
+  target: {
+    flex: 1,
+    minWidth: sizes.touchTarget,
+    padding: spacing.xxs,
+    borderRadius: radius.sm + spacing.xxs,
+  },
   cap: {
     height: sizes.touchTarget,
     alignItems: "center",

@@ -4,12 +4,14 @@ import ArrowRight from "lucide-react-native/icons/arrow-right";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import CornerDownLeft from "lucide-react-native/icons/corner-down-left";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Keyboard from "lucide-react-native/icons/keyboard";
 import KeyboardOff from "lucide-react-native/icons/keyboard-off";
 import Mic from "lucide-react-native/icons/mic";
-import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { type ReactNode, useState } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { KeyboardController, useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 import { KeyboardSpacer } from "@/components/ui/keyboard-spacer";
@@ -27,9 +29,17 @@ interface KeyBarProps {
   onDictate: () => void;
 }
 
+interface KeyRowProps extends KeyBarProps {
+  /** The row has seven keys instead of eight, so that each is still a full touch target. */
+  isNarrow: boolean;
+}
+
 /** Sits on the keyboard, or on the bottom inset while the keyboard is hidden. */
 export function KeyBar(props: KeyBarProps): ReactNode {
   const isSingleRow = useIsCompactLandscape();
+  const insets = useSafeAreaInsets();
+  const width = useWindowDimensions().width - insets.left - insets.right;
+  const isNarrow = width < getMinimumWidth(isSingleRow ? 2 * ROW_KEY_COUNT : ROW_KEY_COUNT);
 
   return (
     <View aria-label="Terminal keys" role="toolbar" style={styles.bar}>
@@ -40,13 +50,13 @@ export function KeyBar(props: KeyBarProps): ReactNode {
           keyboardShouldPersistTaps="always"
           showsHorizontalScrollIndicator={false}
         >
-          <PrimaryKeys {...props} />
-          <SecondaryKeys {...props} />
+          <PrimaryKeys {...props} isNarrow={isNarrow} />
+          <SecondaryKeys {...props} isNarrow={isNarrow} />
         </ScrollView>
       ) : (
         <View style={styles.rows}>
-          <SecondaryKeys {...props} />
-          <PrimaryKeys {...props} />
+          <SecondaryKeys {...props} isNarrow={isNarrow} />
+          <PrimaryKeys {...props} isNarrow={isNarrow} />
         </View>
       )}
       <KeyboardSpacer />
@@ -54,7 +64,8 @@ export function KeyBar(props: KeyBarProps): ReactNode {
   );
 }
 
-function PrimaryKeys({ input: { ctrl, sendKey }, onShowKeyboard }: KeyBarProps): ReactNode {
+function PrimaryKeys({ input, onShowKeyboard, isNarrow }: KeyRowProps): ReactNode {
+  const { ctrl, sendKey } = input;
   return (
     <View style={styles.row}>
       <Key face="Esc" label="Esc" onPress={() => sendKey({ name: "escape" })} />
@@ -62,16 +73,17 @@ function PrimaryKeys({ input: { ctrl, sendKey }, onShowKeyboard }: KeyBarProps):
         <Key face={icon} isRepeating key={arrow} label={label} onPress={() => sendKey({ arrow })} />
       ))}
       <Key face="Tab" label="Tab" onPress={() => sendKey({ name: "tab" })} />
-      <Key face="|" label="Pipe" onPress={() => sendKey({ text: "|" })} />
+      {!isNarrow && <Key face="|" label="Pipe" onPress={() => sendKey({ text: "|" })} />}
       <CtrlKey ctrl={ctrl} onActivate={onShowKeyboard} />
     </View>
   );
 }
 
-function SecondaryKeys({ input, onShowKeyboard, onDictate }: KeyBarProps): ReactNode {
+function SecondaryKeys({ input, onShowKeyboard, onDictate, isNarrow }: KeyRowProps): ReactNode {
   const { pasteText, sendKey } = input;
   const { adapters, toasts } = useStores();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const [isShowingMore, setIsShowingMore] = useState(false);
 
   async function pasteClipboard(): Promise<void> {
     const text = await adapters.clipboard.getText();
@@ -79,28 +91,37 @@ function SecondaryKeys({ input, onShowKeyboard, onDictate }: KeyBarProps): React
     else pasteText(text);
   }
 
+  const shiftTab = {
+    face: "⇧Tab",
+    label: "Shift-Tab",
+    onPress: () => sendKey({ name: "shiftTab" }),
+  };
+  const interrupt = { face: "^C", label: "Ctrl-C", onPress: () => sendKey({ name: "interrupt" }) };
+  const pipe = { face: "|", label: "Pipe", onPress: () => sendKey({ text: "|" }) };
+  const slash = { face: "/", label: "Slash", onPress: () => sendKey({ text: "/" }) };
+  const hyphen = { face: "-", label: "Hyphen", onPress: () => sendKey({ text: "-" }) };
+  const paste = {
+    face: ClipboardPaste,
+    label: "Paste",
+    onPress: () => pasteClipboard().catch(toasts.showError),
+  };
+  const narrowKeys = isShowingMore ? [shiftTab, slash, hyphen] : [interrupt, pipe, paste];
+  const keys = isNarrow ? narrowKeys : [shiftTab, interrupt, slash, hyphen, paste];
+
   return (
     <View style={styles.row}>
-      <Key
-        face="⇧Tab"
-        label="Shift-Tab"
-        onPress={() => sendKey({ name: "shiftTab" })}
-        variant="secondary"
-      />
-      <Key
-        face="^C"
-        label="Ctrl-C"
-        onPress={() => sendKey({ name: "interrupt" })}
-        variant="secondary"
-      />
-      <Key face="/" label="Slash" onPress={() => sendKey({ text: "/" })} variant="secondary" />
-      <Key face="-" label="Hyphen" onPress={() => sendKey({ text: "-" })} variant="secondary" />
-      <Key
-        face={ClipboardPaste}
-        label="Paste"
-        onPress={() => pasteClipboard().catch(toasts.showError)}
-        variant="secondary"
-      />
+      {isNarrow && (
+        <Key
+          aria-expanded={isShowingMore}
+          face={Ellipsis}
+          label="More keys"
+          onPress={() => setIsShowingMore(!isShowingMore)}
+          variant={isShowingMore ? "latched" : "secondary"}
+        />
+      )}
+      {keys.map((key) => (
+        <Key key={key.label} variant="secondary" {...key} />
+      ))}
       <Key face={Mic} label="Dictate" onPress={onDictate} variant="secondary" />
       <Key
         face={isKeyboardVisible ? KeyboardOff : Keyboard}
@@ -118,7 +139,11 @@ function SecondaryKeys({ input, onShowKeyboard, onDictate }: KeyBarProps): React
   );
 }
 
-const KEY_COUNT = 16;
+function getMinimumWidth(keyCount: number): number {
+  return keyCount * sizes.touchTarget + 2 * spacing.xs;
+}
+
+const ROW_KEY_COUNT = 8;
 
 const ARROW_KEYS = [
   { arrow: "left", icon: ArrowLeft, label: "Left arrow" },
@@ -137,7 +162,6 @@ const styles = StyleSheet.create({
   },
   singleRow: {
     flexGrow: 1,
-    minWidth: KEY_COUNT * sizes.touchTarget,
     paddingHorizontal: spacing.xs,
   },
   row: { flexGrow: 1, flexDirection: "row" },

@@ -1,7 +1,7 @@
 import { useSelector } from "@legendapp/state/react";
 import { useFocusEffect } from "expo-router";
 import { type ReactNode, useMemo, useRef, useState } from "react";
-import { type TextInput, View } from "react-native";
+import { type TextInput, useWindowDimensions, View } from "react-native";
 import { KeyboardController, useKeyboardState } from "react-native-keyboard-controller";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -10,7 +10,6 @@ import { ConnectionBanner } from "@/components/servers/ConnectionBanner";
 import { FallbackBanner } from "@/components/session/FallbackBanner";
 import { LeaveGuard } from "@/components/ui/leave-guard";
 import { Screen } from "@/components/ui/screen";
-import { useIsCompactLandscape } from "@/hooks/use-is-compact-landscape";
 import { useMarkSessionOpen } from "@/hooks/use-mark-session-open";
 import { useRouteParam } from "@/hooks/use-route-param";
 import { useConnectionState, useServer, useSession } from "@/hooks/use-server";
@@ -22,6 +21,9 @@ import { TerminalHeader } from "./TerminalHeader";
 import { TerminalInput } from "./TerminalInput";
 import { EndedFooter, TerminalStatus } from "./TerminalStatus";
 import { TerminalView } from "./TerminalView";
+
+/** In a shorter window, such as a phone on its side, the header makes way for the keyboard. */
+const MIN_HEIGHT_WITH_HEADER = 600;
 
 export function TerminalScreen(): ReactNode {
   const sessionId = useRouteParam("sessionId") ?? "";
@@ -44,8 +46,7 @@ function SessionTerminal({ sessionId, terminal }: SessionTerminalProps): ReactNo
   const [isDictating, setIsDictating] = useState(false);
   const inputRef = useRef<TextInput>(null);
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  // In landscape, the keyboard leaves room for the header or for the terminal, but not for both.
-  const isHeaderHidden = useIsCompactLandscape() && isKeyboardVisible;
+  const isHeaderHidden = useWindowDimensions().height < MIN_HEIGHT_WITH_HEADER && isKeyboardVisible;
   useFocusEffect(terminal.activate);
   useMarkSessionOpen(sessionId);
 
