@@ -39,6 +39,7 @@ module.exports = {
       testEnvironment: "node",
       testMatch: ["<rootDir>/{src,dev,plugins,test,web}/**/*.test.ts"],
       testPathIgnorePatterns: ["/node_modules/", "<rootDir>/src/adapters/phone/"],
+      setupFiles: ["<rootDir>/test/support/node-setup.ts"],
       transform: {
         "\\.[jt]sx?$": [
           "babel-jest",
