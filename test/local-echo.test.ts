@@ -4,23 +4,6 @@ import path from "node:path";
 import { openSlowTerminal } from "./support/terminal/slow-terminal";
 import { waitUntil } from "./support/wait-until";
 
-const REPORT = 'echo; echo "got $secret"';
-
-/** Opens a terminal in whose directory `./ask` runs `script`, which must read `$secret`. */
-async function openWithScript(script: string) {
-  const terminal = await openSlowTerminal();
-  const { directory } = terminal.pane.tmux;
-  await writeFile(path.join(directory, "ask"), `#!/bin/bash\n${script}\n${REPORT}\n`, {
-    mode: 0o755,
-  });
-  return {
-    ...terminal,
-    createFile: (name: string) => writeFile(path.join(directory, name), ""),
-    waitUntilEchoIsOff: () =>
-      waitUntil(async () => expect(await terminal.getTtySettings()).toMatch(/ -echo /)),
-  };
-}
-
 describe("at a shell prompt", () => {
   test("draws keys before they are sent back", async () => {
     const terminal = await openSlowTerminal();
@@ -57,99 +40,18 @@ describe("at a shell prompt", () => {
   });
 });
 
-describe("hidden input", () => {
-  const MASKED_READ = `printf '\\e[?2004hPassword: '
-    while IFS= read -rsn1 key && [[ $key ]]; do secret+=$key; printf '*'; done
-    printf '\\e[?2004l'`;
-
-  test.each([
-    ["read -s", "read -sp 'Password: ' secret", /Password:$/],
-    ["read -s with the shell's own prompt", "read -sp '$ ' secret", /ask\n\$$/],
-    [
-      "a prompt in raw mode",
-      "stty raw -echo; printf 'Passphrase: '; secret=$(head -c 8); stty sane; secret=${secret%?}",
-      /Passphrase:$/,
-    ],
-    ["a masked prompt", `stty -echo; ${MASKED_READ}; stty echo`, /Password:$/],
-  ])("is not drawn at %s", async (_name, script, prompt) => {
-    const terminal = await openWithScript(script);
-    await terminal.runCommand("./ask");
-    await terminal.waitForScreen(prompt);
-    terminal.takeDrawnTexts();
-    terminal.type("*hunter\r");
-    await terminal.waitForScreen(/got \*hunter/);
-    expect(terminal.takeDrawnTexts()).toEqual([]);
-  });
-
-  test.each([
-    ["the same prompt", "-p 'Value: '"],
-    ["the same prompt in a line editor", "-e -p 'Value: '"],
-    ["an empty prompt", ""],
-  ])("is not drawn at %s straight after an echoing line", async (_name, options) => {
-    const terminal = await openWithScript(`echo Ready; read ${options}; read -s ${options} secret`);
-    await terminal.runCommand("./ask");
-    await terminal.waitForScreen(options ? /Ready\nValue:$/ : /Ready$/);
-    await terminal.runCommand("name");
-    await terminal.waitForScreen(options ? /name\nValue:$/ : /name$/);
-    await terminal.waitUntilEchoIsOff();
-    terminal.takeDrawnTexts();
-    terminal.type("hunter\r");
-    await terminal.waitForScreen(/got hunter/);
-    expect(terminal.takeDrawnTexts()).toEqual([]);
-  });
-
-  test("is not drawn when it is typed in the same round trip as its command", async () => {
-    const terminal = await openWithScript("read -sp 'Password: ' secret");
-    terminal.type("./ask\rHUNTER");
-    // An Enter that arrives while readline holds the tty stays a CR, which does not end `read`.
-    await terminal.waitForScreen(/Password:/);
-    terminal.type("\r");
-    await terminal.waitForScreen(/got HUNTER/);
-    expect(terminal.takeDrawnTexts().join()).not.toMatch(/[A-Z]/);
-  });
-
-  test("is not drawn when its first keys echo before the program turns echo off", async () => {
-    const terminal = await openWithScript(
-      "printf 'Wait: '; until [[ -e go ]]; do sleep 0.05; done; read -s secret",
-    );
-    await terminal.runCommand("./ask");
-    await terminal.waitForScreen(/Wait:$/);
-    terminal.takeDrawnTexts();
-    terminal.type("hu");
-    await terminal.waitForScreen(/Wait: hu$/);
-    await terminal.createFile("go");
-    await terminal.waitUntilEchoIsOff();
-    terminal.type("nter\r");
-    await terminal.waitForScreen(/got hunter/);
-    expect(terminal.takeDrawnTexts()).toEqual([]);
-  });
-
-  test.each([
-    ["stty -echo", ": hunter; echo got\r"],
-    ["read -esp '$ '; echo got", "hunter\r"],
-  ])("is not drawn at the shell's prompt after the command %s", async (command, keys) => {
-    const terminal = await openSlowTerminal();
-    await terminal.runCommand(command);
-    await terminal.waitForScreen(/\n\$$/);
-    terminal.takeDrawnTexts();
-    terminal.type(keys);
-    await terminal.waitForScreen(/\n(\$ )?got\n\$$/);
-    expect(terminal.takeDrawnTexts()).toEqual([]);
-  });
-});
-
 describe("in vim", () => {
-  async function openVim() {
+  async function openVim(options = "") {
     const terminal = await openSlowTerminal();
     await writeFile(path.join(terminal.pane.tmux.directory, "notes"), "llama\n");
-    await terminal.runCommand("vim -u NONE -N -n notes");
+    await terminal.runCommand(`vim -u NONE -N -n ${options} notes`);
     await terminal.waitForScreen(/^llama\n~/);
     terminal.takeDrawnTexts();
     return terminal;
   }
 
-  async function openVimInInsertMode() {
-    const terminal = await openVim();
+  async function openVimInInsertMode(options?: string) {
+    const terminal = await openVim(options);
     terminal.type("A");
     await terminal.waitForScreen(/INSERT/);
     terminal.type("s");
@@ -178,5 +80,12 @@ describe("in vim", () => {
     terminal.type(" eat\x1b0xx");
     await terminal.waitForScreen(/^amas eat/);
     expect(terminal.takeDrawnTexts().join()).not.toMatch(/[0x]/);
+  });
+
+  test("draws nothing that is typed straight after a jk that is mapped to Esc", async () => {
+    const terminal = await openVimInInsertMode("-c 'imap jk <Esc>' -c 'set notimeout'");
+    terminal.type(" eatjk0xx");
+    await terminal.waitForScreen(/^amas eat/);
+    expect(terminal.takeDrawnTexts().join()).not.toMatch(/[k0x]/);
   });
 });

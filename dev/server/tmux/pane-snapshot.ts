@@ -13,6 +13,7 @@ const HISTORY_DEPTH = 3 * ANCHOR_ROW_COUNT;
 
 export function getSnapshotCommands(paneId: string): TmuxCommand[] {
   return [
+    ["display-message", "-p", "-t", paneId, "#{pane_current_command}"],
     // -P is the incomplete escape sequence that tmux's parser holds, and -C writes it in octal.
     ["capture-pane", "-p", "-t", paneId, "-P", "-C"],
     // -a is the primary screen while the alternate one is shown.
@@ -27,7 +28,13 @@ export function createSnapshot(
   history: PaneHistory,
   parserState: Buffer,
 ): Screen {
-  const [pendingLines = [], savedLines = [], savedJoinedLines = [], ...captureReplies] = replies;
+  const [
+    commandLines = [],
+    pendingLines = [],
+    savedLines = [],
+    savedJoinedLines = [],
+    ...captureReplies
+  ] = replies;
   const capture = parseCapture(captureReplies.flat(), HISTORY_DEPTH);
   const { state, screenRows } = capture;
   const leadingRows = state.alternateScreen ? [] : getLeadingRows(capture);
@@ -42,6 +49,7 @@ export function createSnapshot(
     columnCount: state.columnCount,
     rowCount: state.rowCount,
     historyCursor: history.indexSnapshot(capture) - leadingRows.length,
+    foregroundCommand: commandLines[0],
     data: Buffer.concat([Buffer.from(drawing), parserState, decodePending(pendingLines.join(""))]),
   };
 }

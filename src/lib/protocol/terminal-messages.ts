@@ -31,6 +31,7 @@ export const snapshotMessageSchema = z.object({
   columnCount: z.int().positive(),
   rowCount: z.int().positive(),
   historyCursor: countSchema.optional(),
+  foregroundCommand: z.string().optional(),
   data: frameDataSchema,
 });
 

@@ -41,6 +41,8 @@ export interface TerminalSnapshot extends TerminalSize {
    * An index is stable until the next snapshot. Omitted if the server keeps no history.
    */
   historyCursor?: number;
+  /** The name of the program in the foreground, such as "tmux". Local echo depends on it. */
+  foregroundCommand?: string;
 }
 
 interface TerminalOutput {

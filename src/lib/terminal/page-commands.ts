@@ -16,6 +16,7 @@ const pageCommandSchema = z.discriminatedUnion("type", [
     frameId: z.int(),
     ...screenShape,
     historyCursor: z.optional(z.int()),
+    foregroundCommand: z.optional(z.string()),
     data: z.string(),
   }),
   z.object({ type: z.literal("output"), frameId: z.int(), data: z.string() }),

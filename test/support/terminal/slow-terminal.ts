@@ -19,12 +19,17 @@ import { getVisibleLines } from "./terminal-page";
 
 const PROFILE = { roundTripMs: 150, bitsPerSecond: 400_000 };
 
-/**
- * Connects the app's client and page to bash in a private tmux, through a slow link. It returns at
- * the second prompt, where the first key is predicted.
- */
+/** Opens bash in a private tmux, and returns at the second prompt, where the first key is predicted. */
 export async function openSlowTerminal() {
-  const pane = await servePane();
+  const terminal = await attachSlowTerminal(await servePane());
+  await terminal.waitForScreen(/^\$$/);
+  await terminal.runCommand("cd .");
+  await terminal.waitForScreen(/\n\$$/);
+  return terminal;
+}
+
+/** Connects the app's client and page to `pane` through a slow link. */
+export async function attachSlowTerminal(pane: Awaited<ReturnType<typeof servePane>>) {
   const server = await startServer({ api: pane.api, token: TEST_TOKEN, port: 0 });
   addCleanup(server.close);
   const network = await startLinkSimulator(server.url, PROFILE);
@@ -79,9 +84,6 @@ export async function openSlowTerminal() {
   connection.start();
   await waitUntil(() => expect(connection.getStatus().state).toBe("connected"));
   link.attach({ columnCount: 50, rowCount: 20 });
-  await waitForScreen(/^\$$/);
-  await runCommand("cd .");
-  await waitForScreen(/\n\$$/);
 
   return {
     pane,

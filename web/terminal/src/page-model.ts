@@ -18,6 +18,12 @@ const SAVE_INTERVAL_MS = 250;
 
 export type EventPoster = (event: PageEvent) => void;
 
+interface Frame {
+  frameId: number;
+  data: string;
+  foregroundCommand?: string;
+}
+
 export interface PageModel {
   viewport: Viewport;
   selection: Selection;
@@ -55,17 +61,24 @@ export function createPageModel(postEvent: EventPoster): PageModel {
     return latest;
   }
 
-  async function writeData(scrollback: Scrollback, data: Uint8Array): Promise<void> {
+  async function writeData(
+    scrollback: Scrollback,
+    data: Uint8Array,
+    foregroundCommand?: string,
+  ): Promise<void> {
     await scrollback.emulator.write(data);
     if (scrollback !== latest) return;
     const line = scrollback.emulator.readCursorLine();
     if (scrollback === viewport.getLiveScrollback()) localEcho.recordOutput(line);
-    else localEcho.recordSnapshot(line);
+    else localEcho.recordSnapshot(line, foregroundCommand);
     viewport.setLiveScrollback(scrollback);
   }
 
-  async function writeFrame(scrollback: Scrollback, frameId: number, data: string): Promise<void> {
-    await writeData(scrollback, toByteArray(data));
+  async function writeFrame(
+    scrollback: Scrollback,
+    { frameId, data, foregroundCommand }: Frame,
+  ): Promise<void> {
+    await writeData(scrollback, toByteArray(data), foregroundCommand);
     const { isApplicationCursorMode } = scrollback.emulator.getModes();
     postEvent({ type: "rendered", frameId, isApplicationCursorMode });
     saveTimer ??= setTimeout(saveScreen, SAVE_INTERVAL_MS);
@@ -78,12 +91,10 @@ export function createPageModel(postEvent: EventPoster): PageModel {
 
   async function handleCommand(command: PageCommand): Promise<void> {
     switch (command.type) {
-      case "snapshot": {
-        const scrollback = startScrollback(command, command.historyCursor);
-        return writeFrame(scrollback, command.frameId, command.data);
-      }
+      case "snapshot":
+        return writeFrame(startScrollback(command, command.historyCursor), command);
       case "output":
-        return writeFrame(latest, command.frameId, command.data);
+        return writeFrame(latest, command);
       case "input":
         localEcho.recordInput(command.data, command.roundTripMs);
         return viewport.update();

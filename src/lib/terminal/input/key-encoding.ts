@@ -1,5 +1,5 @@
 export const BACKSPACE = "\x7f";
-const ESCAPE = "\x1b";
+export const ESCAPE = "\x1b";
 
 // oxlint-disable-next-line no-control-regex
 const KEY_PATTERN = /\x1b\[[0-?]*[@-~]|\x1bO[A-Z]|[^]/gu;

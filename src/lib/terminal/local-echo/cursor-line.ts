@@ -26,6 +26,8 @@ export interface CursorLine {
   /** Line editors enable bracketed paste while they read a line. `read` and getpass do not. */
   isEditorActive: boolean;
   editorStartCount: number;
+  /** The last line that any client submitted to an editor on the primary screen, with its prompt. */
+  submittedText: string;
 }
 
 /** `getScreenIndex` returns the history index of the screen's top row. */
@@ -38,17 +40,19 @@ export function createCursorLineReader(
     if (modes.includes(BRACKETED_PASTE_MODE)) editorStartCount += 1;
     return false;
   });
+  let submittedText = "";
+  terminal.parser.registerCsiHandler({ prefix: "?", final: "l" }, (modes) => {
+    const isPrimary = terminal.buffer.active.type === "normal";
+    if (isPrimary && modes.includes(BRACKETED_PASTE_MODE))
+      submittedText = readSubmittedText(terminal);
+    return false;
+  });
 
   return () => {
     const { cols: columnCount, rows: rowCount } = terminal;
     const buffer = terminal.buffer.active;
     const { baseY, cursorX, cursorY } = buffer;
-    const isWrapped = (y: number): boolean =>
-      y > 0 && y < rowCount && buffer.getLine(baseY + y)?.isWrapped === true;
-    let [firstY, lastY] = [cursorY, cursorY];
-    while (cursorY - firstY < MAX_WRAPPED_ROW_COUNT && isWrapped(firstY)) firstY -= 1;
-    while (lastY - cursorY < MAX_WRAPPED_ROW_COUNT && isWrapped(lastY + 1)) lastY += 1;
-    const cells = readCells(terminal, firstY, lastY);
+    const { firstY, cells } = readLine(terminal, cursorY);
     const cursorOffset = (cursorY - firstY) * columnCount + cursorX;
     const cursorCell = buffer.getLine(baseY + cursorY)?.getCell(cursorX);
     return {
@@ -61,8 +65,28 @@ export function createCursorLineReader(
       isAlternateScreen: buffer.type === "alternate",
       isEditorActive: terminal.modes.bracketedPasteMode,
       editorStartCount,
+      submittedText,
     };
   };
+}
+
+/** zsh disables bracketed paste on the line that it accepts, and bash on the blank row below. */
+function readSubmittedText(terminal: Terminal): string {
+  const { cursorY } = terminal.buffer.active;
+  const readText = (y: number): string => readLine(terminal, y).cells.join("");
+  const text = readText(cursorY);
+  return text.trim() === "" && cursorY > 0 ? readText(cursorY - 1) : text;
+}
+
+/** Returns the line that holds screen row `rowY`, and the row at which it starts. */
+function readLine(terminal: Terminal, rowY: number): { firstY: number; cells: Cells } {
+  const buffer = terminal.buffer.active;
+  const isWrapped = (y: number): boolean =>
+    y > 0 && y < terminal.rows && buffer.getLine(buffer.baseY + y)?.isWrapped === true;
+  let [firstY, lastY] = [rowY, rowY];
+  while (rowY - firstY < MAX_WRAPPED_ROW_COUNT && isWrapped(firstY)) firstY -= 1;
+  while (lastY - rowY < MAX_WRAPPED_ROW_COUNT && isWrapped(lastY + 1)) lastY += 1;
+  return { firstY, cells: readCells(terminal, firstY, lastY) };
 }
 
 function readCells(terminal: Terminal, firstY: number, lastY: number): Cells {

@@ -9,6 +9,8 @@ const SUBMIT_KEYS = ["\r", "\x03"];
 /** Tab, the arrows, and Ctrl-A, E, K, U and W. */
 // oxlint-disable-next-line no-control-regex
 const EDIT_PATTERN = /^(?:[\t\x01\x05\x0b\x15\x17]|\x1b[[O][A-D])$/;
+/** Users of vim and of a shell's vi mode commonly map these pairs to Esc. */
+const ESCAPE_MAPPINGS = ["jk", "kj", "jj"];
 /** Represents the unknown effect of a key. It matches no cell of a screen. */
 const UNKNOWN_CELL = "\0";
 
@@ -34,8 +36,7 @@ export function listPredictedStates(cells: Cells, keys: Key[], promptLength: num
   const states = [cells];
   let state = cells;
   for (const key of keys) {
-    const isErasable = state.length > promptLength && isPredictableCell(state.at(-1));
-    if (key.kind !== "text" && !(key.kind === "backspace" && isErasable)) break;
+    if (!isPredictable(key, state, promptLength)) break;
     state = [...state];
     applyKey(state, key);
     states.push(state);
@@ -66,8 +67,11 @@ function parseKey(text: string): Key {
   return EDIT_PATTERN.test(text) ? { ...UNKNOWN_KEY, kind: "edit" } : UNKNOWN_KEY;
 }
 
-function isPredictableCell(cell = UNKNOWN_CELL): boolean {
-  return cell === "" || NARROW_PATTERN.test(cell);
+function isPredictable(key: Key, cells: Cells, promptLength: number): boolean {
+  const lastCell = cells.at(-1) ?? UNKNOWN_CELL;
+  if (key.kind === "text") return !ESCAPE_MAPPINGS.includes(lastCell + key.cells.join(""));
+  const isErasable = lastCell === "" || NARROW_PATTERN.test(lastCell);
+  return key.kind === "backspace" && isErasable && cells.length > promptLength;
 }
 
 function applyKey(cells: Cells, key: Key): void {

@@ -65,6 +65,33 @@ test("does not trust the shell's prompt text from a command that another client 
   expect(terminal.getTypedText()).toBe("");
 });
 
+test("does not trust the line editor's prompt after a command that another client ran", () => {
+  const terminal = createTrustedTerminal();
+  terminal.print(`ask${LINE_END}${PROMPT}`);
+  terminal.type("secret");
+  expect(terminal.getTypedText()).toBe("");
+});
+
+test("does not take another client's Enter for that of a command in flight", () => {
+  const terminal = createTrustedTerminal();
+  terminal.typeWithEcho("cd");
+  terminal.type("; sudo ls\r");
+  terminal.print(LINE_END + PROMPT);
+  terminal.type("secret");
+  expect(terminal.getTypedText()).toBe("");
+});
+
+test.each(["stty -echo", "./ask", "bash ask", ". ask", "cd && sudo bin/ask", "ask.sh"])(
+  "does not trust the prompt after %j, even if the history supplied it",
+  (command) => {
+    const terminal = createTrustedTerminal();
+    terminal.type("\x1b[A\r");
+    terminal.print(command + LINE_END + PROMPT);
+    terminal.type("secret");
+    expect(terminal.getTypedText()).toBe("");
+  },
+);
+
 test("does not trust a prompt that is repainted while Enter is in flight", () => {
   const terminal = createTrustedTerminal();
   terminal.type("\x1b[A\r");
@@ -136,6 +163,40 @@ test("does not trust a prompt after a paste that is too long to track", () => {
   terminal.print(LINE_END + PROMPT);
   terminal.type("secret");
   expect(terminal.getTypedText()).toBe("");
+});
+
+describe("on an alternate screen that has shown a shell's prompt", () => {
+  function createNestedTerminal() {
+    const terminal = createEchoTerminal();
+    terminal.print(`\x1b[?1049h${PROMPT}`);
+    return terminal;
+  }
+
+  test("does not trust an echo away from the prompt", () => {
+    const terminal = createNestedTerminal();
+    terminal.print("ask\r\n");
+    terminal.type("secret");
+    terminal.print("se");
+    expect(terminal.getTypedText()).toBe("");
+  });
+
+  test("does not take Esc at the prompt for the start of an editor", () => {
+    const terminal = createNestedTerminal();
+    terminal.type("\x1b");
+    terminal.print("ask\r\n");
+    terminal.type("password");
+    terminal.print("pass");
+    expect(terminal.getTypedText()).toBe("");
+  });
+
+  test("trusts an echo again after Esc in an editor", () => {
+    const terminal = createNestedTerminal();
+    terminal.print("vim\r\n");
+    terminal.type("\x1b");
+    terminal.type("ilambda");
+    terminal.print("lamb");
+    expect(terminal.getTypedText()).toBe("da");
+  });
 });
 
 describe("with any order of typing, execution and delivery", () => {

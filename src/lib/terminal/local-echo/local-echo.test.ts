@@ -49,6 +49,36 @@ describe("starting to predict", () => {
     expect(terminal.getTypedText()).toBe("g");
   });
 
+  test.each(["git push", "ls src/lib", "git add . -n", "vim deploy.sh"])(
+    "draws the first key at the prompt that follows %j",
+    (command) => {
+      const terminal = createTrustedTerminal();
+      terminal.typeWithEcho(command);
+      terminal.type("\r");
+      terminal.print(LINE_END + PROMPT);
+      terminal.type("g");
+      expect(terminal.getTypedText()).toBe("g");
+    },
+  );
+
+  test("draws the first key after zsh, which ends bracketed paste before the line feed", () => {
+    const terminal = createTrustedTerminal();
+    terminal.typeWithEcho("ls");
+    terminal.type("\r");
+    terminal.print(`\x1b[?2004l\r\r\n${PROMPT}`);
+    terminal.type("g");
+    expect(terminal.getTypedText()).toBe("g");
+  });
+
+  test("resumes at the next echo after a jk that is not mapped", () => {
+    const terminal = createTrustedTerminal();
+    terminal.typeWithEcho("dij");
+    terminal.type("kstra");
+    terminal.print("k");
+    terminal.print("s");
+    expect(terminal.getTypedText()).toBe("tra");
+  });
+
   test("waits for one echo on every line of a shell without bracketed paste", () => {
     const terminal = createTrustedTerminal({ prompt: "$ " });
     terminal.type("git");

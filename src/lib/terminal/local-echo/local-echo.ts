@@ -1,3 +1,5 @@
+import { ESCAPE } from "../input/key-encoding";
+import { canDisableEcho } from "./commands";
 import type { Cells, CursorLine } from "./cursor-line";
 import {
   hasCellsAt,
@@ -7,6 +9,7 @@ import {
   parseKeys,
   UNKNOWN_KEY,
 } from "./keys";
+import { createNestedTerminalDetector } from "./nested-terminal";
 import { createPrediction, type Prediction } from "./prediction";
 import { createPromptHistory } from "./prompt-history";
 
@@ -29,7 +32,7 @@ export interface LocalEcho {
   recordInput(data: string, roundTripMs: number | undefined): void;
   /** Call after each output frame. */
   recordOutput(line: CursorLine): void;
-  recordSnapshot(line: CursorLine): void;
+  recordSnapshot(line: CursorLine, foregroundCommand?: string): void;
   getPrediction(): Prediction | undefined;
   dispose(): void;
 }
@@ -52,10 +55,11 @@ interface EchoingLine {
 /** `onExpire` is called when a prediction disappears by timeout. */
 export function createLocalEcho(initialLine: CursorLine, onExpire: () => void): LocalEcho {
   const prompts = createPromptHistory();
+  const nestedTerminal = createNestedTerminalDetector();
   let line = initialLine;
   /** While no line is known to echo: the screen that later text is compared with. */
   let baseline = line;
-  /** The screen at the last key or confirmed echo. A pending Enter cannot have run before it. */
+  /** The screen at the last key, echo or prompt. A pending Enter cannot have run before it. */
   let inputLine = line;
   let echoingLine: EchoingLine | undefined;
   /** An unknown key represents input that may have been sent and is not in this list. */
@@ -107,7 +111,8 @@ export function createLocalEcho(initialLine: CursorLine, onExpire: () => void): 
     line = next;
     const echo = getAppendedCells(baseline, line);
     const [keyCount, otherKeyCount] = echo ? listMatchingKeyCounts(pendingKeys, echo) : [];
-    if (!echo || keyCount === undefined || !prompts.hasLineReader(baseline)) {
+    const hasReader = prompts.hasLineReader(baseline) && !nestedTerminal.isReaderUnknown(baseline);
+    if (!echo || keyCount === undefined || !hasReader) {
       baseline = line;
       return;
     }
@@ -117,6 +122,15 @@ export function createLocalEcho(initialLine: CursorLine, onExpire: () => void): 
     if (Date.now() - (pendingKeys[keyCount - 1]?.sentAt ?? 0) > getEchoTimeoutMs()) return;
     prompts.recordEcho(baseline);
     confirmKeys(keyCount, prompts.getPromptLength(baseline));
+  }
+
+  /** Only this client's own, harmless command leaves the next prompt trusted. */
+  function handleEditorRestart(): void {
+    const hasSentEnter = pendingKeys.some(({ kind }) => kind === "submit");
+    const command = prompts.getSubmittedCommand(line);
+    if (!hasSentEnter || command === undefined || canDisableEcho(command)) prompts.clear();
+    if (isSubmittedLine(pendingKeys, line.submittedText)) pendingKeys = [];
+    inputLine = line;
   }
 
   function clearExpiryTimer(): void {
@@ -148,21 +162,21 @@ export function createLocalEcho(initialLine: CursorLine, onExpire: () => void): 
       if (data.length > MAX_PENDING_KEY_COUNT || pendingKeys.length > MAX_PENDING_KEY_COUNT) {
         resetPosition();
       }
-      if (keys.some(({ kind }) => kind === "submit")) {
-        const typedCells = pendingKeys.flatMap(({ cells }) => cells);
-        prompts.inspectCommand([...line.beforeCursor, ...typedCells, ...line.afterCursor].join(""));
-      }
+      if (data === ESCAPE) nestedTerminal.recordEscape(line);
       updateExpiryTimer();
     },
     recordOutput(next) {
       if (echoingLine) followEcho(echoingLine, next);
       else detectEcho(next);
-      prompts.inspectCommand(line.beforeCursor.join(""));
-      if (isOneSubmittedLine(pendingKeys) && hasEditorRestarted(inputLine, line)) pendingKeys = [];
+      if (!echoingLine) {
+        nestedTerminal.recordOutput(line, prompts.getSubmittedCommand(line) ?? line.submittedText);
+      }
+      if (hasEditorRestarted(inputLine, line)) handleEditorRestart();
       updateExpiryTimer();
     },
-    recordSnapshot(next) {
+    recordSnapshot(next, foregroundCommand = "") {
       line = next;
+      nestedTerminal.recordSnapshot(line, foregroundCommand);
       resetPosition();
       updateExpiryTimer();
     },
@@ -201,10 +215,15 @@ function mayMatchOtherLine(keys: PendingKey[], keyCount: number): boolean {
   return keys.slice(hasSubmit ? 0 : keyCount).some(mayPrintText);
 }
 
-function isOneSubmittedLine(keys: PendingKey[]): boolean {
+/** True if `keys` end one line, and another client's Enter did not submit it before they arrived. */
+function isSubmittedLine(keys: PendingKey[], submittedText: string): boolean {
+  const lineKeys = keys.slice(0, -1);
+  const lastEditIndex = lineKeys.map(({ kind }) => kind === "text").lastIndexOf(false);
+  const finalCells = lineKeys.slice(lastEditIndex + 1).flatMap(({ cells }) => cells);
   return (
     keys.at(-1)?.kind === "submit" &&
-    keys.slice(0, -1).every(({ kind }) => kind !== "submit" && kind !== "unknown")
+    lineKeys.every(({ kind }) => kind !== "submit" && kind !== "unknown") &&
+    submittedText.includes(finalCells.join(""))
   );
 }
 

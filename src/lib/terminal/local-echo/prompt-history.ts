@@ -2,9 +2,12 @@ import type { CursorLine } from "./cursor-line";
 
 /** The ends of common shell and REPL prompts, and Oh My Zsh's default. "50% " is not one. */
 const SHELL_PROMPT_PATTERN = /(?:[$#❯»λ]|(?:^|\D)%|\S>) $|^➜ .* $/;
-/** After these commands, a line editor may show the usual prompt and echo nothing. */
-const ECHO_COMMAND_PATTERN = /\bstty |\bread +-/;
 const MAX_PROMPT_COUNT = 32;
+
+interface Prompt {
+  text: string;
+  cellCount: number;
+}
 
 /** Records the shell prompts at which keys have echoed. */
 interface PromptHistory {
@@ -19,17 +22,18 @@ interface PromptHistory {
   getPromptLength(line: CursorLine): number;
   /** `line` is the line as it was before the echo. */
   recordEcho(line: CursorLine): void;
-  /** Removes every prompt if `text` holds a command that can turn echo off. */
-  inspectCommand(text: string): void;
+  /** Returns the last submitted line without its prompt, or undefined if that is not recorded. */
+  getSubmittedCommand(line: CursorLine): string | undefined;
   clear(): void;
 }
 
 export function createPromptHistory(): PromptHistory {
-  let prompts: { text: string; cellCount: number }[] = [];
+  let prompts: Prompt[] = [];
 
-  const getText = (line: CursorLine): string => line.beforeCursor.join("");
+  const findPrompt = (lineText: string): Prompt | undefined =>
+    prompts.find(({ text }) => lineText.startsWith(text));
   const findPromptLength = (line: CursorLine): number | undefined =>
-    prompts.find(({ text }) => getText(line).startsWith(text))?.cellCount;
+    findPrompt(getText(line))?.cellCount;
 
   return {
     isAtTrustedPrompt: (line) =>
@@ -39,21 +43,29 @@ export function createPromptHistory(): PromptHistory {
     hasLineReader: (line) =>
       line.isEditorActive ||
       line.isAlternateScreen ||
-      SHELL_PROMPT_PATTERN.test(getText(line)) ||
+      isAtShellPrompt(line) ||
       findPromptLength(line) !== undefined,
     getPromptLength: (line) => findPromptLength(line) ?? line.beforeCursor.length,
     recordEcho(line) {
-      const text = getText(line);
       const isNew = findPromptLength(line) === undefined;
-      if (!isNew || line.isAlternateScreen || !SHELL_PROMPT_PATTERN.test(text)) return;
-      const prompt = { text, cellCount: line.beforeCursor.length };
+      if (!isNew || line.isAlternateScreen || !isAtShellPrompt(line)) return;
+      const prompt = { text: getText(line), cellCount: line.beforeCursor.length };
       prompts = [prompt, ...prompts].slice(0, MAX_PROMPT_COUNT);
     },
-    inspectCommand(text) {
-      if (ECHO_COMMAND_PATTERN.test(text)) prompts = [];
+    getSubmittedCommand({ submittedText }) {
+      const prompt = findPrompt(submittedText);
+      return prompt && submittedText.slice(prompt.text.length);
     },
     clear() {
       prompts = [];
     },
   };
+}
+
+export function isAtShellPrompt(line: CursorLine): boolean {
+  return SHELL_PROMPT_PATTERN.test(getText(line));
+}
+
+function getText(line: CursorLine): string {
+  return line.beforeCursor.join("");
 }
