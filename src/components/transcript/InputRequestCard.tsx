@@ -10,6 +10,7 @@ import { playConfirmationHaptic } from "@/components/ui/haptics";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { colors, radius, spacing } from "@/constants/theme";
+import { useIsInputProtected } from "@/hooks/use-is-input-protected";
 import { useOpenTerminal } from "@/hooks/use-open-session";
 import { useIsConnected, useServer } from "@/hooks/use-server";
 import { hasErrorCode } from "@/lib/protocol/api-error";
@@ -26,7 +27,7 @@ const DETAIL_LIMITS: ChunkLimits = { maxLineCount: 100, maxLength: 10_000 };
 interface InputRequestCardProps {
   sessionId: string;
   inputRequest: InputRequest;
-  /** False while the card has only just appeared under the user's finger. */
+  /** False while the card has only just replaced that of another request. */
   isAnswerable: boolean;
 }
 
@@ -39,6 +40,8 @@ export function InputRequestCard({
   const { profileId, request, toasts } = useServer();
   const openTerminal = useOpenTerminal();
   const isConnected = useIsConnected();
+  // A double tap on a session's row must not answer. A tap on a replacement gets a toast instead.
+  const isProtected = useIsInputProtected() && isAnswerable;
   const [chosenOptionId, setChosenOptionId] = useState<string>();
   const isInline =
     options.length === 2 && options.every(({ label }) => label.length <= MAX_INLINE_LABEL_LENGTH);
@@ -83,6 +86,7 @@ export function InputRequestCard({
             <Button
               isDisabled={!isConnected || (chosenOptionId ?? id) !== id}
               isLoading={chosenOptionId === id}
+              isProtected={isProtected}
               key={id}
               label={label}
               onPress={() => sendAnswer(id)}

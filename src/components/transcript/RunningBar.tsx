@@ -8,9 +8,8 @@ import { Icon } from "@/components/ui/icon";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { INPUT_PROTECTION_MS } from "@/constants/input-protection";
 import { colors, radius, sizes, spacing } from "@/constants/theme";
-import { useHasElapsed } from "@/hooks/use-has-elapsed";
+import { useIsInputProtected } from "@/hooks/use-is-input-protected";
 import { useNow } from "@/hooks/use-now";
 import { useServer } from "@/hooks/use-server";
 import { formatElapsedTime } from "@/lib/format";
@@ -22,7 +21,7 @@ import { PulsingDots } from "./PulsingDots";
 export function RunningBar({ session }: { session: Session }): ReactNode {
   const { request, toasts } = useServer();
   // Stop appears where a request's options were, so a double tap on an option must not reach it.
-  const isEnabled = useHasElapsed(INPUT_PROTECTION_MS);
+  const isProtected = useIsInputProtected();
   const [isStopping, setIsStopping] = useState(false);
   const elapsedTime = formatElapsedTime(session.statusChangedAt, useNow());
 
@@ -38,12 +37,12 @@ export function RunningBar({ session }: { session: Session }): ReactNode {
     <View style={styles.bar}>
       <PulsingDots />
       <Text color="textSecondary" numberOfLines={1} style={styles.label} variant="metadata">
-        {elapsedTime === "now" ? "Working…" : `Working for ${elapsedTime}…`}
+        {elapsedTime === "now" ? "Working…" : `Working for ${elapsedTime}`}
       </Text>
       <Touchable
         aria-busy={isStopping}
         aria-label="Stop agent"
-        disabled={!isEnabled || isStopping}
+        disabled={isProtected || isStopping}
         onPress={handleStop}
         style={styles.target}
       >

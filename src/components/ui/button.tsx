@@ -25,6 +25,8 @@ interface ButtonProps {
   icon?: IconSource;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Disables the button without changing its look, for a state too brief to show. */
+  isProtected?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -35,6 +37,7 @@ export function Button({
   icon,
   isDisabled = false,
   isLoading = false,
+  isProtected = false,
   style,
 }: ButtonProps): ReactNode {
   const color = isDisabled ? "textDisabled" : TEXT_COLOR_BY_VARIANT[variant];
@@ -42,7 +45,7 @@ export function Button({
     <Touchable
       aria-busy={isLoading}
       aria-label={label}
-      disabled={isDisabled || isLoading}
+      disabled={isDisabled || isLoading || isProtected}
       onPress={onPress}
       style={[
         styles.button,

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 
 import { spacing } from "@/constants/theme";
+import { useIsInputProtected } from "@/hooks/use-is-input-protected";
 
 import { Button } from "./button";
 import { ButtonRow } from "./button-row";
@@ -27,6 +28,9 @@ export function ConfirmationSheet({
   onConfirm,
   onCancel,
 }: ConfirmationSheetProps): ReactNode {
+  // The confirm button can appear under the finger that opened the sheet.
+  const isProtected = useIsInputProtected();
+
   function handleConfirm(): void {
     playConfirmationHaptic();
     onConfirm();
@@ -41,6 +45,7 @@ export function ConfirmationSheet({
         <Button label="Cancel" onPress={onCancel} variant="secondary" />
         <Button
           isLoading={isLoading}
+          isProtected={isProtected}
           label={confirmLabel}
           onPress={handleConfirm}
           variant="danger"
