@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { pressButton, renderApp, renderConnectedApp } from "./support/render-app";
+import { fillField, pressButton, renderApp, renderConnectedApp } from "./support/render-app";
 import { addProfile, startServerForTest } from "./support/test-runtime";
 
 function addRunningAgent(server, title = "Refund reasons") {
@@ -51,6 +51,40 @@ test("tapping a banner in a cold start opens the session on its own server", asy
 
   expect(await screen.findByRole("heading", { name: "Refund reasons" })).toBeOnTheScreen();
   expect(stores.profiles.getActiveProfile()?.name).toBe("workstation");
+});
+
+describe("tapping a banner over an unsaved form", () => {
+  async function tapBannerOverForm() {
+    const { runtime, notifier, serverStore, stores } = await renderAppWithAgent();
+    await addProfile(runtime, await startServerForTest(), "build-box");
+    await pressButton("New session in dotfiles");
+    await fillField("Title (optional)", "Tidy the aliases");
+    notifier.tapBanner({ profileId: serverStore.profileId, sessionId: "agent" });
+    await screen.findByRole("heading", { name: "Refund reasons" });
+    return stores;
+  }
+
+  test("opens the session without a prompt", async () => {
+    await tapBannerOverForm();
+
+    expect(screen.queryByText("Discard this session?")).not.toBeOnTheScreen();
+  });
+
+  test("keeps the form behind the session", async () => {
+    await tapBannerOverForm();
+
+    await pressButton("Back");
+
+    expect(await screen.findByDisplayValue("Tidy the aliases")).toBeOnTheScreen();
+  });
+
+  test("reactivates the form's server on the way back", async () => {
+    const { profiles } = await tapBannerOverForm();
+
+    await pressButton("Back");
+
+    await waitFor(() => expect(profiles.getActiveProfile()?.name).toBe("build-box"));
+  });
 });
 
 test("tapping the banner of a session that has ended says so", async () => {

@@ -16,7 +16,10 @@ interface LeaveGuardProps {
 export function LeaveGuard({ isEnabled, title, detail, onDiscard }: LeaveGuardProps): ReactNode {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
-  usePreventRemove(isEnabled, ({ data }) => setPendingAction(data.action));
+  usePreventRemove(isEnabled, ({ data: { action } }) => {
+    // `useOpenSession` pops to the tabs first. Its session opens over this screen, which loses nothing.
+    if (action.type !== "POP_TO_TOP") setPendingAction(action);
+  });
 
   // Closes the sheet if nothing is left to discard, for example after queued keys are sent.
   if (pendingAction && !isEnabled) setPendingAction(undefined);
