@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { RowCard } from "@/components/ui/card";
+import { PagedRowCard } from "@/components/ui/paged-row-card";
 import { RadioRow } from "@/components/ui/radio-row";
 import { Section } from "@/components/ui/section";
 import { Spinner } from "@/components/ui/spinner";
@@ -12,7 +13,10 @@ import { UsedPercent } from "@/components/usage/UsedPercent";
 import { colors, radius, sizes, spacing } from "@/constants/theme";
 import { useNow } from "@/hooks/use-now";
 import { useAgentName, useIsConnected, useServer } from "@/hooks/use-server";
+import type { Account } from "@/lib/protocol/records";
 import { getHighestPercent } from "@/lib/usage";
+
+const INITIAL_ACCOUNT_COUNT = 6;
 
 interface AgentPickerProps {
   /** Empty until one is chosen. */
@@ -37,6 +41,23 @@ export function AgentPicker({
   const isConnected = useIsConnected();
   const agentName = useAgentName(agentType);
   const now = useNow();
+
+  function renderAccount(account: Account): ReactNode {
+    const percent = getHighestPercent(account, now);
+    return (
+      <RadioRow
+        isDisabled={isDisabled}
+        isSelected={account.id === accountId}
+        key={account.id}
+        label={account.label}
+        onSelect={() => onSelectAccount(account.id)}
+        {...(percent !== undefined && {
+          trailing: <UsedPercent percent={percent} />,
+          trailingLabel: `${percent}% used`,
+        })}
+      />
+    );
+  }
 
   if (!list?.agentTypes.length) {
     const isLoading = !list && isConnected && !hasFailed;
@@ -76,24 +97,14 @@ export function AgentPicker({
             }
           />
         ) : (
-          <RowCard aria-label="Account" role="radiogroup">
-            {matchingAccounts.map((account) => {
-              const percent = getHighestPercent(account, now);
-              return (
-                <RadioRow
-                  isDisabled={isDisabled}
-                  isSelected={account.id === accountId}
-                  key={account.id}
-                  label={account.label}
-                  onSelect={() => onSelectAccount(account.id)}
-                  {...(percent !== undefined && {
-                    trailing: <UsedPercent percent={percent} />,
-                    trailingLabel: `${percent}% used`,
-                  })}
-                />
-              );
-            })}
-          </RowCard>
+          <PagedRowCard
+            aria-label="Account"
+            initialCount={INITIAL_ACCOUNT_COUNT}
+            items={matchingAccounts}
+            key={agentType}
+            renderItem={renderAccount}
+            role="radiogroup"
+          />
         )}
       </Section>
     </>

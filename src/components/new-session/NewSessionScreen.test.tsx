@@ -261,3 +261,19 @@ test("disables Create when the server removes the project", async () => {
   await screen.findByText("This project is gone");
   expect(screen.getByRole("button", { name: "Create" })).toBeDisabled();
 });
+
+test("reveals a long list of accounts a page at a time", async () => {
+  const { server } = await renderConnectedApp({ hasSampleData: false });
+  server.addProject({ id: "blog", name: "blog" });
+  for (let index = 0; index < 500; index++) {
+    const account = { id: `account-${index}`, label: `Account ${index}`, windows: [] };
+    server.addAccount({ ...account, agentType: "codex" });
+  }
+  await pressButton("New session in blog");
+  await selectOption("Codex");
+
+  await pressButton("Show more (494)");
+
+  await screen.findByRole("button", { name: "Show more (474)" });
+  expect(screen.getAllByRole("radio", { name: /^Account / })).toHaveLength(26);
+});

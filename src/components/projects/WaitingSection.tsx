@@ -1,12 +1,11 @@
 import { useSelector } from "@legendapp/state/react";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { Button } from "@/components/ui/button";
-import { RowCard } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
+import { PagedRowCard } from "@/components/ui/paged-row-card";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -18,8 +17,7 @@ import { useStores } from "@/hooks/use-stores";
 import { formatElapsedTime } from "@/lib/format";
 import type { WaitingSession } from "@/state/server/waiting-sessions";
 
-/** The rows are not virtualised, so they are revealed a page at a time. */
-const PAGE_SIZE = 4;
+const INITIAL_ROW_COUNT = 4;
 /** A detail can be a whole diff, and a screen reader reads all of the row's label. */
 const MAX_DETAIL_LENGTH = 200;
 
@@ -27,29 +25,23 @@ const MAX_DETAIL_LENGTH = 200;
 export function WaitingSection({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const { waitingSessions$ } = useStores();
   const waitingSessions = useSelector(waitingSessions$.get);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (waitingSessions.length === 0) return null;
 
-  const hiddenCount = waitingSessions.length - visibleCount;
   return (
     <View style={style}>
       <Section label="Needs you">
-        <RowCard tone="warning">
-          {waitingSessions.slice(0, visibleCount).map(({ profileId, session }) => (
+        <PagedRowCard
+          initialCount={INITIAL_ROW_COUNT}
+          items={waitingSessions}
+          renderItem={({ profileId, session }) => (
             <WaitingRow
               key={`${profileId}:${session.id}`}
               profileId={profileId}
               session={session}
             />
-          ))}
-          {hiddenCount > 0 && (
-            <Button
-              label={`Show more (${hiddenCount})`}
-              onPress={() => setVisibleCount(visibleCount + PAGE_SIZE * 3)}
-              variant="plainMuted"
-            />
           )}
-        </RowCard>
+          tone="warning"
+        />
       </Section>
     </View>
   );
