@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { StatusBadge } from "@/components/session/StatusBadge";
 import { Text } from "@/components/ui/text";
 import { spacing } from "@/constants/theme";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import type { SessionStatus } from "@/lib/protocol/records";
 
-/** Below this width, in points at the default text size, a badge leaves the metadata no room. */
+/** Below this width, a badge leaves the metadata no room. */
 const MIN_SIDE_BADGE_WIDTH = 380;
 
 interface RowContentProps {
@@ -19,8 +20,7 @@ interface RowContentProps {
 
 /** The two lines and the badge of a project or session row. */
 export function RowContent({ title, titleVariant, metadata, status }: RowContentProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_SIDE_BADGE_WIDTH;
+  const isNarrow = useIsNarrow(MIN_SIDE_BADGE_WIDTH);
   const badge = status && <StatusBadge status={status} />;
 
   return (
@@ -43,7 +43,7 @@ export function RowContent({ title, titleVariant, metadata, status }: RowContent
 
 const styles = StyleSheet.create({
   lines: { flex: 1, paddingVertical: 10 },
-  titleLine: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  titleLine: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   // A right-to-left title stays above its metadata.
   title: { flex: 1, minWidth: 0, textAlign: "left" },
 });

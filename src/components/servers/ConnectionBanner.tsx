@@ -10,6 +10,7 @@ import { describeError } from "@/lib/client/error-description";
 import { formatClockTime } from "@/lib/format";
 import type { Refresher } from "@/state/server/refresher";
 
+import { isOffline } from "./offline-status";
 import { describeTokenRejection } from "./token-rejection";
 
 interface ConnectionBannerProps {
@@ -22,15 +23,15 @@ interface ConnectionBannerProps {
 /** Says why the data below it is not live. It renders nothing while the data is live. */
 export function ConnectionBanner({ syncedAt, refresher }: ConnectionBannerProps): ReactNode {
   const { profileId, connection, status$, projects } = useServer();
-  const { state, error } = useSelector(status$.get);
+  const status = useSelector(status$.get);
   const refreshError = useSelector(() => refresher?.error$.get());
   const now = useNow();
 
-  if (state === "authFailed") {
+  if (status.state === "authFailed") {
     return <ScreenBanner {...describeTokenRejection(profileId)} tone="danger" />;
   }
 
-  if (state === "connected") {
+  if (status.state === "connected") {
     if (!refresher || !refreshError) return null;
     return (
       <ScreenBanner
@@ -42,7 +43,7 @@ export function ConnectionBanner({ syncedAt, refresher }: ConnectionBannerProps)
     );
   }
 
-  if (state === "connecting" && !error) return null;
+  if (!isOffline(status)) return null;
   const lastSyncTime = syncedAt ?? projects.syncedAt$.peek();
   return (
     <ScreenBanner

@@ -4,16 +4,27 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { HeaderSubtitle } from "@/components/ui/header";
-import { useConnectionState, useServer } from "@/hooks/use-server";
+import { useServer } from "@/hooks/use-server";
 import { useStores } from "@/hooks/use-stores";
 
 import { CONNECTION_STATE_LABELS, ConnectionDot } from "./ConnectionDot";
+import { isOffline } from "./offline-status";
 
-/** A header subtitle: the connection's dot beside `text`, which defaults to the server's name. */
-export function ConnectionSubtitle({ text }: { text?: string }): ReactNode {
+interface ConnectionSubtitleProps {
+  /** Defaults to the server's name. */
+  text?: string;
+  /** True if the screen reports a lost connection as "Reconnecting…" instead of "Offline". */
+  showsRetries?: boolean;
+}
+
+/** A header subtitle: the connection's dot beside `text`. */
+export function ConnectionSubtitle({ text, showsRetries }: ConnectionSubtitleProps): ReactNode {
   const { profiles } = useStores();
-  const { profileId } = useServer();
-  const state = useConnectionState();
+  const { profileId, status$ } = useServer();
+  const state = useSelector(() => {
+    const status = status$.get();
+    return isOffline(status) && !showsRetries ? "disconnected" : status.state;
+  });
   const label = useSelector(() => text ?? profiles.getProfile(profileId)?.name ?? "");
 
   return (

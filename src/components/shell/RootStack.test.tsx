@@ -26,6 +26,15 @@ test("announces that a lost connection is restored", async () => {
   await waitFor(() => expect(announce).toHaveBeenCalledWith("Connected"));
 });
 
+test("shows the server as not connected beside the Offline banner", async () => {
+  const { phone } = await renderConnectedApp();
+
+  phone.setNetworkAvailable(false);
+
+  await screen.findByText("Offline");
+  expect(screen.getByRole("status", { name: "workstation, Not connected" })).toBeOnTheScreen();
+});
+
 test("announces a toast", async () => {
   const { stores } = await renderConnectedApp();
 

@@ -2,7 +2,7 @@ import { useSelector } from "@legendapp/state/react";
 import { router } from "expo-router";
 import Power from "lucide-react-native/icons/power";
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import { type ReactNode, useEffect, useState } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -17,6 +17,7 @@ import { FADE_IN, FADE_OUT } from "@/components/ui/transitions";
 import { colors, sizes, spacing } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useHasElapsed } from "@/hooks/use-has-elapsed";
+import { useIsNetworkAvailable } from "@/hooks/use-is-network-available";
 import { useNow } from "@/hooks/use-now";
 import { useConnectionState, useServer } from "@/hooks/use-server";
 import type { ConnectionStatus } from "@/lib/client/connection";
@@ -82,19 +83,18 @@ export function EndedFooter(): ReactNode {
         icon={<Icon color="textSecondary" source={Power} />}
         title="This session has ended"
       >
-        <Button label="Close" onPress={() => router.dismissAll()} variant="plain" />
+        <Button label="Close" onPress={() => router.dismissTo("/")} variant="plain" />
       </NoticeRow>
     </View>
   );
 }
 
 function ReconnectingRow(): ReactNode {
-  const { adapters, connection, status$ } = useServer();
+  const { connection, status$ } = useServer();
   const status = useSelector(status$.get);
   const now = useNow(1000);
-  const [isOnline, setIsOnline] = useState(true);
+  const isOnline = useIsNetworkAvailable();
   const title = isOnline ? "Reconnecting…" : "Offline";
-  useEffect(() => adapters.network.subscribe(setIsOnline), [adapters]);
   useAnnouncement(title);
 
   return (

@@ -31,20 +31,18 @@ export function TranscriptScreen(): ReactNode {
     <Screen>
       <Header
         leading={<BackButton />}
-        subtitle={session && <StatusBadge status={session.status} />}
-        title={lastSession?.title ?? "Transcript"}
-        trailing={
+        secondaryAction={
           session && (
-            <>
-              <IconButton
-                icon={SquareTerminal}
-                label="Open terminal"
-                onPress={() => openTerminal(profileId, sessionId)}
-              />
-              <SessionMenuButton session={session} />
-            </>
+            <IconButton
+              icon={SquareTerminal}
+              label="Open terminal"
+              onPress={() => openTerminal(profileId, sessionId)}
+            />
           )
         }
+        subtitle={session && <StatusBadge status={session.status} />}
+        title={lastSession?.title ?? "Transcript"}
+        trailing={session && <SessionMenuButton session={session} />}
       />
       {transcript && (
         <TranscriptBody

@@ -17,28 +17,38 @@ interface HeaderProps {
   subtitle?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A second button, before `trailing`. */
+  secondaryAction?: ReactNode;
 }
 
-export function Header({ title, subtitle, leading, trailing }: HeaderProps): ReactNode {
+export function Header({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  secondaryAction,
+}: HeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
-        <View style={styles.actions}>{leading}</View>
+      <View style={styles.actions}>{leading}</View>
+      <View style={styles.center}>
+        {secondaryAction && <View style={styles.spacer} />}
+        <View style={styles.titles}>
+          <Text
+            maxFontSizeMultiplier={1.5}
+            numberOfLines={1}
+            role="heading"
+            style={styles.title}
+            variant="title"
+          >
+            {title}
+          </Text>
+          {typeof subtitle === "string" ? <HeaderSubtitle text={subtitle} /> : subtitle}
+        </View>
       </View>
-      <View style={styles.titles}>
-        <Text
-          maxFontSizeMultiplier={1.5}
-          numberOfLines={1}
-          role="heading"
-          style={styles.title}
-          variant="title"
-        >
-          {title}
-        </Text>
-        {typeof subtitle === "string" ? <HeaderSubtitle text={subtitle} /> : subtitle}
-      </View>
-      <View style={[styles.side, styles.trailingSide]}>
-        <View style={styles.actions}>{trailing}</View>
+      <View style={styles.actions}>
+        {secondaryAction}
+        {trailing}
       </View>
     </View>
   );
@@ -83,9 +93,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg - (sizes.touchTarget - sizes.roundButton) / 2,
     paddingVertical: spacing.sm,
   },
-  side: { flexGrow: 1, flexDirection: "row" },
-  trailingSide: { justifyContent: "flex-end" },
   actions: { minWidth: sizes.touchTarget, flexDirection: "row", gap: spacing.xs },
-  titles: { flexShrink: 1, alignItems: "center", gap: spacing.xxs },
+  center: { flex: 1, flexDirection: "row", justifyContent: "center" },
+  // As wide as the secondary action, which centres the title. A long title takes its space.
+  spacer: { flexShrink: 1, width: sizes.touchTarget + spacing.xs },
+  titles: { maxWidth: "100%", alignItems: "center", gap: spacing.xxs },
   title: { maxWidth: "100%", flexShrink: 1 },
 });

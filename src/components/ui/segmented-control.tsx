@@ -3,11 +3,15 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { colors, radius, sizes, spacing } from "@/constants/theme";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 
 import { playSelectionHaptic } from "./haptics";
 import { Icon, type IconSource } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
+
+/** Below this width, the icons would make the labels wrap. */
+const MIN_ICON_WINDOW_WIDTH = 350;
 
 export interface Segment<Value> {
   value: Value;
@@ -30,6 +34,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
   isDisabled = false,
 }: SegmentedControlProps<Value>): ReactNode {
+  const isNarrow = useIsNarrow(MIN_ICON_WINDOW_WIDTH);
+
   function selectValue(nextValue: Value): void {
     if (nextValue === value) return;
     playSelectionHaptic();
@@ -53,7 +59,7 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Icon color={color} size={16} source={segment.icon} />
+              {!isNarrow && <Icon color={color} size={16} source={segment.icon} />}
               <Text color={color} maxFontSizeMultiplier={1.2} style={styles.label} variant="label">
                 {segment.label}
               </Text>

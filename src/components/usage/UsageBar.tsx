@@ -27,7 +27,7 @@ export function UsageBar({ window, now }: { window: RateLimitWindow; now: number
       style={styles.window}
     >
       <View style={styles.titleRow}>
-        <Text numberOfLines={1} style={styles.name}>
+        <Text numberOfLines={2} style={styles.name}>
           {window.name}
         </Text>
         {percent === undefined ? (

@@ -2,7 +2,7 @@ import BellRing from "lucide-react-native/icons/bell-ring";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import SquareTerminal from "lucide-react-native/icons/square-terminal";
 import type { ReactNode } from "react";
-import { Image, ScrollView, useWindowDimensions, View } from "react-native";
+import { Image, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -15,9 +15,10 @@ import { Text } from "@/components/ui/text";
 import { TextPair } from "@/components/ui/text-pair";
 import { colors, radius, spacing } from "@/constants/theme";
 import { useIsCompactLandscape } from "@/hooks/use-is-compact-landscape";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useRuntime } from "@/hooks/use-stores";
 
-/** On a smaller phone, the app mark and wide margins would push the features out of view. */
+/** On a smaller phone or with larger text, the app mark and wide margins would push the features out of view. */
 const MIN_REGULAR_WINDOW_WIDTH = 360;
 
 const FEATURES = [
@@ -42,7 +43,7 @@ export function WelcomeScreen(): ReactNode {
   const { startDemo } = useRuntime();
   const insets = useSafeAreaInsets();
   const hasTwoColumns = useIsCompactLandscape();
-  const isSmall = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const isSmall = useIsNarrow(MIN_REGULAR_WINDOW_WIDTH);
   const margins = isSmall ? styles.smallMargins : styles.margins;
 
   return (
