@@ -10,6 +10,7 @@ import { parseRequest } from "@/lib/protocol/request-parser";
 import {
   answerRequestSchema,
   createSessionRequestSchema,
+  entryTextQuerySchema,
   historyQuerySchema,
   renameRequestSchema,
   replyRequestSchema,
@@ -74,6 +75,9 @@ function createRouteHandlers(api: ServerApi): Record<RouteName, RouteHandler> {
     endSession: (_context, id) => api.endSession(id),
     getTranscript: (context, id) =>
       api.getTranscript(id, parseRequest(transcriptQuerySchema, context.req.query())),
+    getEntryText: async (context, id) => ({
+      text: await api.getEntryText(id, parseRequest(entryTextQuerySchema, context.req.query())),
+    }),
     sendReply: async (context, id) =>
       api.sendReply(id, await readJson(context, replyRequestSchema)),
     sendAnswer: async (context, id) =>

@@ -164,7 +164,7 @@ describe.each(SCRIPTED_SERVERS)("$name", ({ start }) => {
 
       await sendReply(text);
 
-      expect((await getEntries())[0]!.text).toHaveLength(MAX_TEXT_BYTES);
+      expect((await getEntries())[0]!.fullTextLength).toBe(MAX_TEXT_BYTES);
     });
 
     test.each([

@@ -1,4 +1,4 @@
-import { MAX_TRANSCRIPT_PAGE_SIZE } from "@/lib/protocol/limits";
+import { MAX_ENTRY_TEXT_LENGTH, MAX_TRANSCRIPT_PAGE_SIZE } from "@/lib/protocol/limits";
 
 import { openChannel } from "./channels";
 import { AGENT_ID, SCRIPTED_SERVERS, type ScriptedServer } from "./servers";
@@ -64,6 +64,36 @@ describe.each(SCRIPTED_SERVERS)("$name", ({ start }) => {
     expect(channel.events).toMatchObject([
       { type: "transcript:appended", entry: { ...entry, sessionId: AGENT_ID } },
     ]);
+  });
+
+  test("sends only the start of a long entry to a channel", async () => {
+    const channel = await openChannel(server.api);
+    await channel.attachTranscript(AGENT_ID);
+
+    server.demo.appendEntry(AGENT_ID, { role: "tool", text: "x".repeat(1_000_000) });
+    await channel.ping();
+
+    expect(channel.events).toMatchObject([
+      { entry: { text: "x".repeat(MAX_ENTRY_TEXT_LENGTH), fullTextLength: 1_000_000 } },
+    ]);
+  });
+
+  test("returns an entry's text from an offset in UTF-16 code units", async () => {
+    const text = `${"🙂".repeat(50_000)}end`;
+    server.demo.appendEntry(AGENT_ID, { id: "a/b?c", role: "tool", text });
+
+    const part = await server.api.getEntryText(AGENT_ID, { entryId: "a/b?c", offset: 99_998 });
+
+    expect(part).toBe("🙂end");
+  });
+
+  test.each([
+    [{ entryId: "unknown", offset: 0 }, "notFound"],
+    [{ entryId: "1", offset: -1 }, "invalidRequest"],
+  ])("refuses the text query %j with %s", async (query, code) => {
+    appendEntries(1);
+
+    await expect(server.api.getEntryText(AGENT_ID, query)).rejects.toMatchObject({ code });
   });
 
   test("sends no entry to a channel that detached the transcript", async () => {

@@ -10,7 +10,7 @@ import { CopyBar } from "./CopyBar";
 export function CodeBlock({ code, language }: { code: string; language: string }): ReactNode {
   return (
     <View style={styles.block}>
-      <CopyBar caption={language || "code"} label="Copy code" text={code} />
+      <CopyBar caption={language || "code"} content={code} label="Copy code" />
       <ScrollingCodeLines isDiff={language === "diff"} text={code} />
     </View>
   );

@@ -7,26 +7,27 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { sizes } from "@/constants/theme";
-import { useCopyText } from "@/hooks/use-copy-text";
+
+import { useCopyContent, type CopyableContent } from "./use-copy-content";
 
 interface CopyBarProps {
   caption: string;
   /** The accessibility label of the copy button. */
   label: string;
-  text: string;
+  content: CopyableContent;
   /** "apart" puts the button at the far end. The others keep it next to the caption. */
   alignment?: "apart" | "start" | "end";
 }
 
 /** A caption and a copy button, above the content that they describe. */
-export function CopyBar({ caption, label, text, alignment = "apart" }: CopyBarProps): ReactNode {
-  const copyText = useCopyText();
+export function CopyBar({ caption, label, content, alignment = "apart" }: CopyBarProps): ReactNode {
+  const copyContent = useCopyContent();
   return (
     <View style={[styles.bar, styles[alignment]]}>
       <Text color="textSecondary" numberOfLines={1} style={styles.caption} variant="metadata">
         {caption}
       </Text>
-      <Touchable aria-label={label} onPress={() => copyText(text)} style={styles.button}>
+      <Touchable aria-label={label} onPress={() => copyContent(content)} style={styles.button}>
         <Icon color="textSecondary" size={13} source={Copy} />
       </Touchable>
     </View>

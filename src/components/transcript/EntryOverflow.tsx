@@ -1,16 +1,13 @@
 import { router } from "expo-router";
 import Maximize2 from "lucide-react-native/icons/maximize-2";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native-unistyles";
 
 import { Button } from "@/components/ui/button";
-import { Text } from "@/components/ui/text";
-import { spacing } from "@/constants/theme";
 import { useServer } from "@/hooks/use-server";
-import type { WindowEntry } from "@/lib/transcript/entry-window";
+import type { TranscriptEntry } from "@/lib/protocol/records";
 
 interface EntryOverflowProps {
-  entry: WindowEntry;
+  entry: TranscriptEntry;
   /** True if the row shows only the start of the entry's text. */
   isClipped: boolean;
 }
@@ -18,7 +15,7 @@ interface EntryOverflowProps {
 /** Leads to the part of an entry that its row does not show. */
 export function EntryOverflow({ entry, isClipped }: EntryOverflowProps): ReactNode {
   const { profileId } = useServer();
-  if (!isClipped) return <TruncationNote entry={entry} />;
+  if (!isClipped && !entry.fullTextLength) return null;
   const params = { profileId, sessionId: entry.sessionId, entryId: entry.id };
   return (
     <Button
@@ -29,16 +26,3 @@ export function EntryOverflow({ entry, isClipped }: EntryOverflowProps): ReactNo
     />
   );
 }
-
-export function TruncationNote({ entry }: { entry: WindowEntry }): ReactNode {
-  if (!entry.isTruncated) return null;
-  return (
-    <Text color="textSecondary" style={styles.note} variant="caption">
-      Only the start is saved on this phone. The rest loads when you're online.
-    </Text>
-  );
-}
-
-const styles = StyleSheet.create({
-  note: { padding: spacing.md, textAlign: "center" },
-});

@@ -2,7 +2,7 @@ import { LegendList } from "@legendapp/list/react-native";
 import { useSelector } from "@legendapp/state/react";
 import Copy from "lucide-react-native/icons/copy";
 import FileX from "lucide-react-native/icons/file-x";
-import type { ReactNode } from "react";
+import { useLayoutEffect, useState, type ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { EmptyState } from "@/components/ui/empty-state";
@@ -12,12 +12,15 @@ import { Screen } from "@/components/ui/screen";
 import { colors, spacing, typography } from "@/constants/theme";
 import { useCopyText } from "@/hooks/use-copy-text";
 import { useRouteParam } from "@/hooks/use-route-param";
-import type { WindowEntry } from "@/lib/transcript/entry-window";
+import { useServer } from "@/hooks/use-server";
+import type { TranscriptEntry } from "@/lib/protocol/records";
 import { splitIntoChunks, type ChunkLimits } from "@/lib/transcript/text-chunks";
 import { isUnifiedDiff } from "@/lib/transcript/tool-output";
+import type { EntryTextStore } from "@/state/transcript/entry-text-store";
+import { createValue } from "@/state/value";
 
 import { CodeLines } from "./CodeLines";
-import { TruncationNote } from "./EntryOverflow";
+import { EntryTextFooter } from "./EntryTextFooter";
 import { getToolAppearance } from "./tool-appearance";
 import { useTranscript } from "./use-transcript";
 
@@ -30,7 +33,7 @@ export function EntryScreen(): ReactNode {
   const entry = useSelector(() =>
     transcript?.window$.get()?.entries.find(({ id }) => id === entryId),
   );
-  const copyText = useCopyText();
+  const entryText = useEntryText(entry);
   const tool = entry?.role === "tool" ? getToolAppearance(entry) : undefined;
 
   return (
@@ -39,12 +42,10 @@ export function EntryScreen(): ReactNode {
         leading={<BackButton />}
         subtitle={tool && `${tool.verb} ${tool.summary}`}
         title={tool ? "Tool output" : "Message"}
-        trailing={
-          entry && <IconButton icon={Copy} label="Copy all" onPress={() => copyText(entry.text)} />
-        }
+        trailing={entryText && <CopyAllButton entryText={entryText} />}
       />
       {entry ? (
-        <EntryText entry={entry} />
+        entryText && <EntryText entryText={entryText} />
       ) : (
         <EmptyState
           detail="Go back to find it in the transcript."
@@ -56,16 +57,43 @@ export function EntryScreen(): ReactNode {
   );
 }
 
-function EntryText({ entry }: { entry: WindowEntry }): ReactNode {
+/** Loads the entry's whole text while mounted. */
+function useEntryText(entry: TranscriptEntry | undefined): EntryTextStore | undefined {
+  const { transcripts } = useServer();
+  const [store$] = useState(() => createValue<EntryTextStore | undefined>(undefined));
+  useLayoutEffect(() => {
+    const store = entry && transcripts.createEntryText(entry);
+    store$.set(store);
+    return store?.dispose;
+  }, [transcripts, entry, store$]);
+  return useSelector(store$.get);
+}
+
+function CopyAllButton({ entryText }: { entryText: EntryTextStore }): ReactNode {
+  const copyText = useCopyText();
+  const text = useSelector(entryText.text$.get);
+  const isLoading = text.length < entryText.fullTextLength;
+  return (
+    <IconButton
+      icon={Copy}
+      isDisabled={isLoading}
+      label="Copy all"
+      onPress={() => copyText(text)}
+    />
+  );
+}
+
+function EntryText({ entryText }: { entryText: EntryTextStore }): ReactNode {
+  const text = useSelector(entryText.text$.get);
   const insets = useSafeAreaInsets();
-  const isDiff = isUnifiedDiff(entry.text);
+  const isDiff = isUnifiedDiff(text);
   return (
     <LegendList
       contentContainerStyle={{ paddingTop: spacing.md, paddingBottom: insets.bottom + spacing.md }}
-      data={splitIntoChunks(entry.text, CHUNK_LIMITS)}
+      data={splitIntoChunks(text, CHUNK_LIMITS)}
       estimatedItemSize={CHUNK_LIMITS.maxLineCount * typography.code.lineHeight}
       keyExtractor={(_chunk, index) => String(index)}
-      ListFooterComponent={<TruncationNote entry={entry} />}
+      ListFooterComponent={<EntryTextFooter entryText={entryText} />}
       recycleItems
       renderItem={({ item }) => <CodeLines isDiff={isDiff} text={item} />}
       style={LIST_STYLE}

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Text } from "@/components/ui/text";
 import { useNow } from "@/hooks/use-now";
 import { formatClockTime } from "@/lib/format";
-import type { WindowEntry } from "@/lib/transcript/entry-window";
+import type { TranscriptEntry } from "@/lib/protocol/records";
 import { getFirstChunk, type ChunkLimits } from "@/lib/transcript/text-chunks";
 
 import { EntryOverflow } from "./EntryOverflow";
@@ -17,7 +17,7 @@ const LONG_PREVIEW_LIMITS: ChunkLimits = { maxLineCount: 120, maxLength: 10_000 
 const COLLAPSED_MESSAGE_LENGTH = 30_000;
 
 interface MessageProps {
-  entry: WindowEntry;
+  entry: TranscriptEntry;
   /** Only the first message of a group names its author. */
   isFirst: boolean;
 }
@@ -26,7 +26,7 @@ export function UserMessage({ entry, isFirst }: MessageProps): ReactNode {
   const caption = useCaption(entry, isFirst ? "You" : undefined);
   const preview = getFirstChunk(entry.text, SHORT_PREVIEW_LIMITS);
   return (
-    <MessageBubble author="user" caption={caption} text={entry.text}>
+    <MessageBubble author="user" caption={caption} content={entry}>
       <Text selectable>{preview.trimEnd()}</Text>
       <EntryOverflow entry={entry} isClipped={preview.length < entry.text.length} />
     </MessageBubble>
@@ -45,13 +45,13 @@ export function AgentMessage({
   onLinkPress,
 }: AgentMessageProps): ReactNode {
   const caption = useCaption(entry, isFirst ? agentName : undefined);
-  const isCollapsed = entry.text.length > COLLAPSED_MESSAGE_LENGTH;
+  const isCollapsed = (entry.fullTextLength ?? entry.text.length) > COLLAPSED_MESSAGE_LENGTH;
   const preview = getFirstChunk(
     entry.text,
     isCollapsed ? SHORT_PREVIEW_LIMITS : LONG_PREVIEW_LIMITS,
   );
   return (
-    <MessageBubble author="agent" caption={caption} text={entry.text}>
+    <MessageBubble author="agent" caption={caption} content={entry}>
       {/* The key keeps a recycled row from inheriting a scroll offset or a selection. */}
       <Markdown key={entry.id} onLinkPress={onLinkPress} source={preview} />
       <EntryOverflow entry={entry} isClipped={preview.length < entry.text.length} />
@@ -59,7 +59,7 @@ export function AgentMessage({
   );
 }
 
-function useCaption({ createdAt }: WindowEntry, authorName: string | undefined): string {
+function useCaption({ createdAt }: TranscriptEntry, authorName: string | undefined): string {
   const time = formatClockTime(createdAt, useNow(60_000));
   return authorName ? `${authorName} · ${time}` : time;
 }

@@ -5,20 +5,26 @@ import { StyleSheet } from "react-native-unistyles";
 import { colors, radius } from "@/constants/theme";
 
 import { CopyBar } from "./CopyBar";
+import type { CopyableContent } from "./use-copy-content";
 
 interface MessageBubbleProps {
   author: "user" | "agent";
   caption: string;
-  /** The whole text, for the copy button. */
-  text: string;
+  /** What the copy button copies. */
+  content: CopyableContent;
   children: ReactNode;
 }
 
-export function MessageBubble({ author, caption, text, children }: MessageBubbleProps): ReactNode {
+export function MessageBubble({
+  author,
+  caption,
+  content,
+  children,
+}: MessageBubbleProps): ReactNode {
   const alignment = author === "user" ? "end" : "start";
   return (
     <View>
-      <CopyBar alignment={alignment} caption={caption} label="Copy message" text={text} />
+      <CopyBar alignment={alignment} caption={caption} content={content} label="Copy message" />
       <View style={[styles.bubble, styles[author]]}>{children}</View>
     </View>
   );

@@ -25,7 +25,7 @@ export function PendingReplyMessage({ reply }: { reply: PendingReply }): ReactNo
       <MessageBubble
         author="user"
         caption={`You · ${LABEL_BY_STATE[reply.state]}`}
-        text={reply.text}
+        content={reply.text}
       >
         <Text selectable>{preview === reply.text ? preview : `${preview}…`}</Text>
       </MessageBubble>

@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { FADE_IN } from "@/components/ui/transitions";
 import { colors, fonts, radius, sizes, spacing } from "@/constants/theme";
-import type { WindowEntry } from "@/lib/transcript/entry-window";
+import type { TranscriptEntry } from "@/lib/protocol/records";
 import { getFirstChunk, type ChunkLimits } from "@/lib/transcript/text-chunks";
 import { countDiffLines, isUnifiedDiff } from "@/lib/transcript/tool-output";
 
@@ -21,7 +21,7 @@ import { getToolAppearance } from "./tool-appearance";
 const PREVIEW_LIMITS: ChunkLimits = { maxLineCount: 20, maxLength: 2000 };
 
 interface ToolRowProps {
-  entry: WindowEntry;
+  entry: TranscriptEntry;
   /** Consecutive rows join into one card, from the first row to the last. */
   isFirst: boolean;
   isLast: boolean;
@@ -32,7 +32,7 @@ interface ToolRowProps {
 export function ToolRow({ entry, isFirst, isLast, isExpanded, onToggle }: ToolRowProps): ReactNode {
   const { verb, color, summary } = getToolAppearance(entry);
   const isDiff = isUnifiedDiff(entry.text);
-  const counts = isDiff && !entry.isTruncated ? countDiffLines(entry.text) : undefined;
+  const counts = isDiff && !entry.fullTextLength ? countDiffLines(entry.text) : undefined;
   const countsLabel = counts ? `, ${counts.addedCount} added, ${counts.removedCount} removed` : "";
   return (
     <View>
@@ -69,12 +69,12 @@ export function ToolRow({ entry, isFirst, isLast, isExpanded, onToggle }: ToolRo
   );
 }
 
-function ToolOutput({ entry, isDiff }: { entry: WindowEntry; isDiff: boolean }): ReactNode {
+function ToolOutput({ entry, isDiff }: { entry: TranscriptEntry; isDiff: boolean }): ReactNode {
   const preview = getFirstChunk(entry.text, PREVIEW_LIMITS);
   const noun = isDiff ? "diff" : "output";
   return (
     <Animated.View entering={FADE_IN} style={styles.output}>
-      <CopyBar caption={noun} label={`Copy ${noun}`} text={entry.text} />
+      <CopyBar caption={noun} content={entry} label={`Copy ${noun}`} />
       <ScrollingCodeLines isDiff={isDiff} text={preview || "(no output)"} />
       <EntryOverflow entry={entry} isClipped={preview.length < entry.text.length} />
     </Animated.View>

@@ -288,3 +288,40 @@ test("opens the session's terminal and returns to the transcript", async () => {
 
   expect(await screen.findByText("Message 0")).toBeOnTheScreen();
 });
+
+describe("a truncated entry", () => {
+  const LONG_TEXT = "word ".repeat(4000);
+
+  async function openLongEntry(interceptor: Interceptor) {
+    const app = await renderTranscript();
+    app.interceptors.set("text", interceptor);
+    app.server.appendEntry(AGENT_ID, { role: "user", text: LONG_TEXT });
+    await pressButton("Show all");
+    return app;
+  }
+
+  test("cannot be copied while its rest is loading", async () => {
+    await openLongEntry(stallRequest);
+
+    await screen.findByText("Loading the rest… 60%");
+
+    expect(screen.getByRole("button", { name: "Copy all" })).toBeDisabled();
+  });
+
+  test("shows the server's reason if its rest is unavailable", async () => {
+    const body = { code: "notFound", message: "See the agent's log." };
+
+    await openLongEntry(async () => Response.json(body, { status: 404 }));
+
+    expect(await screen.findByText("Couldn't load the rest. See the agent's log.")).toBeVisible();
+  });
+
+  test("is copied whole once its rest has loaded", async () => {
+    const { phone } = await openLongEntry((send) => send());
+    await waitFor(() => expect(screen.getByRole("button", { name: "Copy all" })).toBeEnabled());
+
+    await pressButton("Copy all");
+
+    expect(await phone.adapters.clipboard.getText()).toBe(LONG_TEXT);
+  });
+});

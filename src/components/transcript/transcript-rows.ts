@@ -1,17 +1,16 @@
-import type { InputRequest, Session } from "@/lib/protocol/records";
-import type { WindowEntry } from "@/lib/transcript/entry-window";
+import type { InputRequest, Session, TranscriptEntry } from "@/lib/protocol/records";
 import type { PendingReply } from "@/lib/transcript/pending-reply";
 
 export type TranscriptRow = { key: string } & (
-  | { type: "user" | "agent"; entry: WindowEntry; isFirst: boolean }
-  | { type: "tool"; entry: WindowEntry; isFirst: boolean; isLast: boolean }
+  | { type: "user" | "agent"; entry: TranscriptEntry; isFirst: boolean }
+  | { type: "tool"; entry: TranscriptEntry; isFirst: boolean; isLast: boolean }
   | { type: "pendingReply"; reply: PendingReply }
   | { type: "inputRequest"; inputRequest: InputRequest }
   | { type: "status"; session: Session }
 );
 
 /** `isFirst` and `isLast` mark the ends of a group: consecutive entries that have the same role. */
-export function getEntryRows(entries: WindowEntry[]): TranscriptRow[] {
+export function getEntryRows(entries: TranscriptEntry[]): TranscriptRow[] {
   return entries.map((entry, index) => ({
     type: entry.role,
     key: `entry:${entry.id}`,

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { ApiError } from "@/lib/protocol/api-error";
+import { MAX_TEXT_PART_LENGTH } from "@/lib/protocol/limits";
 import {
   accountSchema,
   agentTypeSchema,
@@ -22,8 +23,10 @@ import {
 } from "./response-parser";
 import { openSocketChannel } from "./socket-channel";
 
-/** An upload's timeout grows with its size, at the rate of a 64 kbit/s link with half to spare. */
-const MIN_UPLOAD_BYTES_PER_MS = 4;
+/** A large body's timeout grows with its size, at the rate of a 64 kbit/s link with half to spare. */
+const MIN_TRANSFER_BYTES_PER_MS = 4;
+/** UTF-8 takes up to three bytes for one UTF-16 code unit. */
+const MAX_TEXT_PART_BYTES = 3 * MAX_TEXT_PART_LENGTH;
 const TRANSCRIPTION_TIMEOUT_MS = 60_000;
 
 interface NetworkServerApiOptions {
@@ -78,17 +81,22 @@ export function createNetworkServerApi(options: NetworkServerApiOptions): Server
       fetchValue(sessionSchema, {
         ...ROUTES.createSession,
         body,
-        timeoutMs: getUploadTimeoutMs(JSON.stringify(body).length),
+        timeoutMs: getTransferTimeoutMs(JSON.stringify(body).length),
       }),
     renameSession: (id, body) => sendCommand({ ...bindRoute(ROUTES.renameSession, id), body }),
     endSession: (id) => sendCommand(bindRoute(ROUTES.endSession, id)),
     getTranscript: (id, query) =>
       fetchValue(transcriptPageSchema, { ...bindRoute(ROUTES.getTranscript, id), query }),
+    async getEntryText(id, query) {
+      const timeoutMs = getTransferTimeoutMs(MAX_TEXT_PART_BYTES);
+      const request = { ...bindRoute(ROUTES.getEntryText, id), query, timeoutMs };
+      return (await fetchValue(textResponseSchema, request)).text;
+    },
     sendReply: (id, body) =>
       sendCommand({
         ...bindRoute(ROUTES.sendReply, id),
         body,
-        timeoutMs: getUploadTimeoutMs(body.text.length),
+        timeoutMs: getTransferTimeoutMs(body.text.length),
       }),
     sendAnswer: (id, body) => sendCommand({ ...bindRoute(ROUTES.sendAnswer, id), body }),
     interruptSession: (id) => sendCommand(bindRoute(ROUTES.interruptSession, id)),
@@ -97,9 +105,9 @@ export function createNetworkServerApi(options: NetworkServerApiOptions): Server
     async transcribeAudio(audio) {
       const body = new FormData();
       body.append("audio", audio);
-      const timeoutMs = getUploadTimeoutMs(audio.size) + TRANSCRIPTION_TIMEOUT_MS;
+      const timeoutMs = getTransferTimeoutMs(audio.size) + TRANSCRIPTION_TIMEOUT_MS;
       const request = { ...ROUTES.transcribeAudio, body, timeoutMs };
-      return (await fetchValue(transcriptionSchema, request)).text;
+      return (await fetchValue(textResponseSchema, request)).text;
     },
     openChannel: (listener) => openSocketChannel({ baseUrl, readToken, listener, onInvalidRecord }),
   };
@@ -109,12 +117,12 @@ function bindRoute({ method, path }: HttpRequest, sessionId: string): HttpReques
   return { method, path: path.replace(":id", encodeURIComponent(sessionId)) };
 }
 
-function getUploadTimeoutMs(byteCount: number): number {
-  return REQUEST_TIMEOUT_MS + Math.floor(byteCount / MIN_UPLOAD_BYTES_PER_MS);
+function getTransferTimeoutMs(byteCount: number): number {
+  return REQUEST_TIMEOUT_MS + Math.floor(byteCount / MIN_TRANSFER_BYTES_PER_MS);
 }
 
 const commandResponseSchema = z.union([z.literal(""), z.object({})]).nullish();
-const transcriptionSchema = z.object({ text: z.string() });
+const textResponseSchema = z.object({ text: z.string() });
 // Rows are addressed by index, so an invalid row fails the page: skipping it would shift the rest.
 const historyPageSchema = z.object({
   lines: z.array(historyLineSchema),

@@ -4,6 +4,7 @@ import { parseRequest } from "@/lib/protocol/request-parser";
 import {
   answerRequestSchema,
   createSessionRequestSchema,
+  entryTextQuerySchema,
   historyQuerySchema,
   renameRequestSchema,
   replyRequestSchema,
@@ -93,6 +94,8 @@ export function createHost(registry: SessionRegistry, backend: Backend): Host {
       }),
     getTranscript: async (sessionId, query) =>
       registry.getTranscript(sessionId, parseRequest(transcriptQuerySchema, query)),
+    getEntryText: async (sessionId, query) =>
+      registry.getEntryText(sessionId, parseRequest(entryTextQuerySchema, query)),
     sendReply: (sessionId, request) =>
       runRequest(() => agents.sendReply(sessionId, parseRequest(replyRequestSchema, request))),
     sendAnswer: (sessionId, request) =>

@@ -2,7 +2,7 @@ import { createEmitter, type Unsubscribe } from "@/lib/emitter";
 import { ApiError } from "@/lib/protocol/api-error";
 import type { ServerEvent } from "@/lib/protocol/events";
 import type { Project, Session } from "@/lib/protocol/records";
-import type { TranscriptQuery } from "@/lib/protocol/requests";
+import type { EntryTextQuery, TranscriptQuery } from "@/lib/protocol/requests";
 import { EVENTS } from "@/lib/protocol/routes";
 import type { ProjectList, TranscriptPage } from "@/lib/protocol/server-api";
 
@@ -38,6 +38,7 @@ export interface SessionRegistry {
   getProject(projectId: string): Project;
   getProjectList(): ProjectList;
   getTranscript(sessionId: string, query: TranscriptQuery): TranscriptPage;
+  getEntryText(sessionId: string, query: EntryTextQuery): string;
   subscribe(listener: (event: ServerEvent) => void): Unsubscribe;
 }
 
@@ -147,6 +148,7 @@ export function createSessionRegistry(): SessionRegistry {
       sessions: getSessions(),
     }),
     getTranscript: (sessionId, query) => getRecord(sessionId).transcript.getPage(query),
+    getEntryText: (sessionId, query) => getRecord(sessionId).transcript.getTextPart(query),
     subscribe: events.subscribe,
   };
 }

@@ -8,6 +8,9 @@ export const MAX_TITLE_LENGTH = 120;
 export const MAX_RECORDING_MS = 5 * 60_000;
 export const MAX_RECORDING_BYTES = 10_000_000;
 export const MAX_TRANSCRIPT_PAGE_SIZE = 200;
+/** In UTF-16 code units. A longer entry is truncated, and the rest is requested in parts. */
+export const MAX_ENTRY_TEXT_LENGTH = 12_000;
+export const MAX_TEXT_PART_LENGTH = 48_000;
 export const MAX_HISTORY_PAGE_SIZE = 1000;
 export const MAX_COLUMN_COUNT = 500;
 export const MAX_ROW_COUNT = 200;

@@ -51,6 +51,8 @@ export const transcriptEntrySchema = z.object({
   role: z.enum(["user", "agent", "tool"]),
   /** Plain text for a user, Markdown for an agent, and output or a unified diff for a tool. */
   text: z.string(),
+  /** Set if `text` is only the start: the length of the whole text, in UTF-16 code units. */
+  fullTextLength: countSchema.optional(),
   createdAt: timestampSchema,
   /** `name` is "read", "edit", "run", "search" or any other tool name. */
   tool: z.object({ name: z.string(), summary: z.string() }).optional(),

@@ -56,6 +56,12 @@ export const transcriptQuerySchema = z
     error: "before and after must not be combined",
   });
 
+/** Selects the part of an entry's whole text that starts at `offset`, in UTF-16 code units. */
+export const entryTextQuerySchema = z.object({
+  entryId: idSchema,
+  offset: z.coerce.number().int().nonnegative(),
+});
+
 /** Selects up to `limit` rows that end just above the row whose index is `cursor`. */
 export const historyQuerySchema = z.object({
   cursor: z.coerce.number().int().nonnegative(),
@@ -67,4 +73,5 @@ export type RenameRequest = z.infer<typeof renameRequestSchema>;
 export type ReplyRequest = z.infer<typeof replyRequestSchema>;
 export type AnswerRequest = z.infer<typeof answerRequestSchema>;
 export type TranscriptQuery = z.infer<typeof transcriptQuerySchema>;
+export type EntryTextQuery = z.infer<typeof entryTextQuerySchema>;
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;

@@ -8,6 +8,7 @@ export const ROUTES = {
   renameSession: { method: "PATCH", path: "/sessions/:id" },
   endSession: { method: "DELETE", path: "/sessions/:id" },
   getTranscript: { method: "GET", path: "/sessions/:id/transcript" },
+  getEntryText: { method: "GET", path: "/sessions/:id/transcript/text" },
   sendReply: { method: "POST", path: "/sessions/:id/replies" },
   sendAnswer: { method: "POST", path: "/sessions/:id/answers" },
   interruptSession: { method: "POST", path: "/sessions/:id/interrupt" },

@@ -12,6 +12,7 @@ import type {
 import type {
   AnswerRequest,
   CreateSessionRequest,
+  EntryTextQuery,
   HistoryQuery,
   RenameRequest,
   ReplyRequest,
@@ -77,6 +78,7 @@ export interface ServerApi {
   renameSession(sessionId: string, request: RenameRequest): Promise<void>;
   endSession(sessionId: string): Promise<void>;
   getTranscript(sessionId: string, query: TranscriptQuery): Promise<TranscriptPage>;
+  getEntryText(sessionId: string, query: EntryTextQuery): Promise<string>;
   sendReply(sessionId: string, request: ReplyRequest): Promise<void>;
   sendAnswer(sessionId: string, request: AnswerRequest): Promise<void>;
   interruptSession(sessionId: string): Promise<void>;

@@ -6,18 +6,13 @@ import type { TranscriptPage } from "@/lib/protocol/server-api";
 
 export const PAGE_SIZE = 50;
 export const MAX_CACHED_WINDOW_BYTES = 128_000;
-/** A longer text is cached truncated, so that one entry cannot displace the others. */
-const MAX_CACHED_TEXT_LENGTH = 12_000;
-
-const windowEntrySchema = transcriptEntrySchema.extend({ isTruncated: z.boolean().optional() });
 
 export const entryWindowSchema = z.object({
   /** Consecutive entries of one transcript, oldest first. */
-  entries: z.array(windowEntrySchema),
+  entries: z.array(transcriptEntrySchema),
   hasOlder: z.boolean(),
 });
 
-export type WindowEntry = z.infer<typeof windowEntrySchema>;
 export type EntryWindow = z.infer<typeof entryWindowSchema>;
 
 export function createEntryWindow(newestPage: TranscriptPage): EntryWindow {
@@ -43,19 +38,14 @@ export function prependPage(window: EntryWindow, page: TranscriptPage): EntryWin
 
 /** Returns the newest entries that fit in one page and in `MAX_CACHED_WINDOW_BYTES`. */
 export function getCacheableWindow(window: EntryWindow): EntryWindow {
-  const entries: WindowEntry[] = [];
+  const entries: TranscriptEntry[] = [];
   let byteCount = 0;
-  for (const entry of window.entries.slice(-PAGE_SIZE).reverse().map(truncateEntry)) {
+  for (const entry of window.entries.slice(-PAGE_SIZE).reverse()) {
     byteCount += getByteLength(JSON.stringify(entry));
     if (byteCount > MAX_CACHED_WINDOW_BYTES) break;
     entries.unshift(entry);
   }
   return { entries, hasOlder: window.hasOlder || entries.length < window.entries.length };
-}
-
-function truncateEntry(entry: WindowEntry): WindowEntry {
-  if (entry.text.length <= MAX_CACHED_TEXT_LENGTH) return entry;
-  return { ...entry, text: entry.text.slice(0, MAX_CACHED_TEXT_LENGTH), isTruncated: true };
 }
 
 function getIds(window: EntryWindow): Set<string> {

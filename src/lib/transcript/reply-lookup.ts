@@ -25,5 +25,7 @@ export function includesReply(entries: TranscriptEntry[], reply: PendingReply): 
 /** A restarted server may rebuild its entries from the agent's log, which has no `requestId`. */
 function isEntryOfReply(entry: TranscriptEntry, reply: PendingReply): boolean {
   if (entry.requestId !== undefined) return entry.requestId === reply.requestId;
-  return entry.sessionId === reply.sessionId && entry.role === "user" && entry.text === reply.text;
+  const { sessionId, role, text, fullTextLength = text.length } = entry;
+  const hasReplyText = fullTextLength === reply.text.length && reply.text.startsWith(text);
+  return sessionId === reply.sessionId && role === "user" && hasReplyText;
 }

@@ -111,6 +111,26 @@ describe("opening", () => {
   });
 });
 
+describe("on a link that carries 80,000 bytes before the timeout", () => {
+  test.each([
+    ["one entry of 1 MB", ["x".repeat(1_000_000)]],
+    ["a page of long entries", Array(PAGE_SIZE).fill("x".repeat(10_000))],
+  ])("opens at the first attempt with %s", async (_name, texts) => {
+    const { api, backend, open } = await createTranscriptFixture();
+    appendMessages(backend, [...texts, "Newest"]);
+    api.getTranscript = async (sessionId, query) => {
+      const page = await backend.api.getTranscript(sessionId, query);
+      if (JSON.stringify(page).length > 80_000) throw new ApiError("timeout", "page too large");
+      return page;
+    };
+    const transcript = open();
+
+    await when(() => transcript.window$.get() ?? transcript.error$.get());
+
+    expect(transcript.getTexts().at(-1)).toBe("Newest");
+  });
+});
+
 describe("live entries", () => {
   test("appends a burst of entries in a few updates", async () => {
     const { backend, open } = await createTranscriptFixture();

@@ -87,9 +87,8 @@ export function createTranscriptStore(
 
   /** Resolves to undefined if the window cannot be continued and must be replaced. */
   async function fetchFollowingPage(): Promise<TranscriptPage | undefined> {
-    const entries = window$.peek()?.entries ?? [];
-    const after = entries.at(-1)?.id;
-    if (after === undefined || entries.some(({ isTruncated }) => isTruncated)) return undefined;
+    const after = window$.peek()?.entries.at(-1)?.id;
+    if (after === undefined) return undefined;
     try {
       const page = await fetchPage({ after });
       // A stale cache is skipped. After a reconnect the gap is filled, which keeps the scroll offset.

@@ -1,9 +1,11 @@
 import type { Unsubscribe } from "@/lib/emitter";
+import type { TranscriptEntry } from "@/lib/protocol/records";
 import type { ProjectsStore } from "@/state/server/projects-store";
 import type { ServerContext } from "@/state/server/server-context";
 import { createValue } from "@/state/value";
 
 import { createDraftsStore, type DraftsStore } from "./drafts-store";
+import { createEntryTextStore, fetchEntryText, type EntryTextStore } from "./entry-text-store";
 import { createRepliesStore, type RepliesStore } from "./replies-store";
 import { createTranscriptCache } from "./transcript-cache";
 import { createTranscriptStore, type TranscriptStore } from "./transcript-store";
@@ -15,6 +17,9 @@ export interface TranscriptsStore {
   openTranscript: (sessionId: string) => Unsubscribe;
   /** Tracked. Returns undefined unless the transcript is open. */
   getTranscript: (sessionId: string) => TranscriptStore | undefined;
+  /** The caller disposes of the store. */
+  createEntryText: (entry: TranscriptEntry) => EntryTextStore;
+  fetchEntryText: (entry: TranscriptEntry) => Promise<string>;
   dispose: () => void;
 }
 
@@ -78,6 +83,8 @@ export function createTranscriptsStore(
       };
     },
     getTranscript: (sessionId) => openTranscripts$.get().get(sessionId)?.store,
+    createEntryText: (entry) => createEntryTextStore(context, entry),
+    fetchEntryText: (entry) => fetchEntryText(context, entry),
     dispose() {
       unsubscribe();
       for (const sessionId of openTranscripts$.peek().keys()) closeTranscript(sessionId);

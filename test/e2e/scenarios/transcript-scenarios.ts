@@ -68,6 +68,27 @@ export const TRANSCRIPT_SCENARIOS: Scenario[] = [
     },
   },
   {
+    title: "long entry on a failing connection",
+    async run({ page, server, captureScene }) {
+      const tool = { name: "run", summary: "npm test" };
+      server.appendEntry("router-upgrade", { role: "tool", tool, text: TEST_OUTPUT.repeat(20) });
+      const failRequests = await holdFailingRequests(page, `${server.url}/**/transcript/text?*`);
+      await launchWithServer(page, server);
+      await openSession(page, "Upgrade the router");
+      await getButton(page, "Ran npm test").last().click();
+      await getButton(page, "Show all").click();
+      const footer = page.getByText(/^Loading the rest/);
+      await expect(async () => {
+        await page.mouse.move(200, 400);
+        await page.mouse.wheel(0, 100_000);
+        await expect(footer).toBeInViewport({ timeout: 1000 });
+      }).toPass();
+      await captureScene("transcript-entry-loading", footer);
+      failRequests();
+      await captureScene("transcript-entry-failed", /^Couldn't load the rest/);
+    },
+  },
+  {
     title: "first message",
     async run({ page, server, captureScene }) {
       server.addSession({

@@ -9,8 +9,6 @@ import { parseJson } from "../json-parser";
 import { parseRecord, type CodexFileChange, type CodexItem } from "./codex-records";
 
 const DENIED_TEXT = "Denied.";
-/** Keeps a transcript page within a client's request timeout on a slow link. */
-const MAX_TOOL_TEXT_LENGTH = 65_536;
 /** The command types of Codex that are also tool names of the protocol. */
 const COMMAND_TOOL_NAMES = ["read", "search"];
 
@@ -78,9 +76,7 @@ function createEntry(item: CodexItem): NewEntry {
   }
 }
 
-function createToolEntry(name: string, summary: string, fullText: string): NewEntry {
-  const isTooLong = fullText.length > MAX_TOOL_TEXT_LENGTH;
-  const text = isTooLong ? `${fullText.slice(0, MAX_TOOL_TEXT_LENGTH)}\n… truncated` : fullText;
+function createToolEntry(name: string, summary: string, text: string): NewEntry {
   return { role: "tool", text, tool: { name, summary } };
 }
 
