@@ -1,8 +1,10 @@
+import { randomUUID } from "node:crypto";
+
 import type { HistoryLine } from "@/lib/protocol/records";
 
 import { parseRows } from "./captured-rows";
 import { createNumericFormat } from "./numeric-format";
-import type { TmuxCommand } from "./tmux-cli";
+import type { TmuxCli, TmuxCommand } from "./tmux-cli";
 
 export const PANE_STATE_FORMAT = createNumericFormat({
   columnCount: "pane_width",
@@ -37,6 +39,44 @@ export interface PaneCapture {
   /** The newest rows of the history, oldest first. */
   historyRows: HistoryLine[];
   screenRows: HistoryLine[];
+}
+
+/** In rows above the screen. Both ends are included. */
+export interface HistoryRange {
+  topDepth: number;
+  bottomDepth: number;
+}
+
+export interface RangeCapture extends PaneCapture {
+  rangeRows: HistoryLine[];
+  /** The number of history rows above `rangeRows`. */
+  rangePosition: number;
+}
+
+/** Captures the screen, `historyDepth` rows above it and `range`, with no output in between. */
+export async function capturePane(
+  tmux: TmuxCli,
+  paneId: string,
+  historyDepth: number,
+  range?: HistoryRange,
+): Promise<RangeCapture> {
+  const separator = randomUUID();
+  const rangeCommands = range
+    ? getRowCommands(paneId, ["-S", String(-range.topDepth), "-E", String(-range.bottomDepth)])
+    : [];
+  const output = await tmux.run([
+    ...getCaptureCommands(paneId, historyDepth),
+    ...rangeCommands.flatMap((command) => [["display-message", "-p", separator], command]),
+  ]);
+  const [lines = [], rangeLines = [], joinedRangeLines = []] = output
+    .split(`\n${separator}\n`)
+    .map((reply) => reply.split("\n"));
+  const capture = parseCapture(lines, historyDepth);
+  return {
+    ...capture,
+    rangeRows: parseRows(rangeLines, joinedRangeLines),
+    rangePosition: Math.max(0, capture.state.historySize - (range?.topDepth ?? 0)),
+  };
 }
 
 /** Captures the screen and up to `historyDepth` rows above it. Run the commands in one call. */

@@ -2,6 +2,8 @@ import type { HistoryLine } from "@/lib/protocol/records";
 
 import { servePane } from "../../../test/support/tmux/tmux-backend";
 import { waitUntil } from "../../../test/support/wait-until";
+import { createPaneHistory } from "./pane-history";
+import { createTmuxCli } from "./tmux-cli";
 
 function getRange(first: number, last: number) {
   return Array.from({ length: last - first + 1 }, (_, index) => String(first + index));
@@ -38,6 +40,29 @@ async function serveNumbers(last: number, historyLimit?: number) {
 test("pages through every row above the snapshot once", async () => {
   const { readHistory, cursor, topNumber } = await serveNumbers(20_000);
   expect(await readHistory(cursor)).toEqual(getRange(0, topNumber - 1));
+});
+
+test("reads an old page without capturing the rows between it and the screen", async () => {
+  const { tmux, paneId } = await serveNumbers(20_000);
+  const cli = createTmuxCli(tmux.socketPath);
+  const run = jest.spyOn(cli, "run");
+
+  const page = await createPaneHistory(cli, paneId, jest.fn()).getPage({ cursor: 12, limit: 2 });
+
+  expect(page.lines).toEqual([{ text: "10" }, { text: "11" }]);
+  const outputs = await Promise.all(run.mock.results.map(({ value }) => value));
+  expect(outputs.join("")).not.toContain("10000");
+});
+
+test("keeps the trailing spaces of a page's last row if its line continues", async () => {
+  const { api, sessionId, print, attach, capture } = await servePane({ isRaw: true });
+  await print(`${"x".padEnd(50)}y${"\r\n".repeat(30)}end`);
+  await waitUntil(async () => expect(await capture()).toContain("end"));
+  await attach();
+
+  const page = await api.getHistory(sessionId, { cursor: 1, limit: 1 });
+
+  expect(page.lines).toEqual([{ text: "x".padEnd(50) }]);
 });
 
 test("keeps indexes stable while output continues", async () => {

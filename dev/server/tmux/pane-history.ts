@@ -8,7 +8,12 @@ import {
   mayHaveTrimmed,
   type HistoryAnchor,
 } from "./history-index";
-import { getCaptureCommands, parseCapture, type PaneCapture } from "./pane-capture";
+import {
+  capturePane,
+  type HistoryRange,
+  type PaneCapture,
+  type RangeCapture,
+} from "./pane-capture";
 import type { TmuxCli } from "./tmux-cli";
 
 /** A pane's history, addressed by indexes that stay valid while tmux appends and trims rows. */
@@ -20,9 +25,15 @@ export interface PaneHistory {
   getPage(query: HistoryQuery): Promise<HistoryPage>;
 }
 
+interface IndexedCapture {
+  capture: RangeCapture;
+  /** The index of the oldest row that tmux has, or undefined if the anchor is gone. */
+  startIndex: number | undefined;
+}
+
 /** Covers the output since the last capture, so that a deeper capture is rarely needed. */
-const MARGIN_ROW_COUNT = 500;
-const DEPTH_GROWTH_FACTOR = 4;
+const MARGIN_ROW_COUNT = 200;
+const MARGIN_GROWTH_FACTOR = 4;
 /** A client that has streamed a history of this size still holds all of it. */
 const CLIENT_SCROLLBACK_ROW_COUNT = 5000;
 
@@ -36,31 +47,23 @@ export function createPaneHistory(
   let isAnchorTrimmed = false;
   let snapshotCount = 0;
 
-  async function capturePane(historyDepth: number): Promise<PaneCapture> {
-    const output = await tmux.run(getCaptureCommands(paneId, historyDepth));
-    return parseCapture(output.split("\n"), historyDepth);
-  }
-
-  /** Captures the history from `firstIndex` on. `startIndex` is undefined if the anchor is gone. */
-  async function captureFrom(
-    firstIndex: number,
-  ): Promise<{ capture: PaneCapture; startIndex: number | undefined }> {
-    const previous = anchor;
+  /** Captures until the anchor is found and `query` is covered, however much output has arrived. */
+  async function captureHistory(query?: HistoryQuery): Promise<IndexedCapture> {
     const previousSnapshotCount = snapshotCount;
-    const knownDepth = Math.max(ANCHOR_ROW_COUNT, (previous?.endIndex ?? 0) - firstIndex);
-    let historyDepth = knownDepth + MARGIN_ROW_COUNT;
-    for (;;) {
-      const capture = await capturePane(historyDepth);
-      const { historySize } = capture.state;
+    let previous = anchor;
+    for (let marginRowCount = MARGIN_ROW_COUNT; ; marginRowCount *= MARGIN_GROWTH_FACTOR) {
+      const range = query && getPageRange(query, previous?.endIndex ?? 0, marginRowCount);
+      const capture = await capturePane(tmux, paneId, ANCHOR_ROW_COUNT + marginRowCount, range);
       const startIndex = previous ? findStartIndex(previous, capture) : 0;
-      const skippedRowCount = historySize - capture.historyRows.length;
-      const hasRange = startIndex !== undefined && startIndex + skippedRowCount <= firstIndex;
-      if (!hasRange && skippedRowCount > 0) {
-        historyDepth *= DEPTH_GROWTH_FACTOR;
-        continue;
+      const isComplete =
+        startIndex === undefined
+          ? capture.historyRows.length === capture.state.historySize
+          : !query || hasPage(capture, startIndex, query);
+      if (isComplete) {
+        if (snapshotCount === previousSnapshotCount) updateAnchor(capture, startIndex);
+        return { capture, startIndex };
       }
-      if (snapshotCount === previousSnapshotCount) updateAnchor(capture, startIndex);
-      return { capture, startIndex };
+      if (startIndex !== undefined) previous = createAnchor(capture, startIndex);
     }
   }
 
@@ -80,13 +83,12 @@ export function createPaneHistory(
       return anchor.endIndex;
     },
     async refresh() {
-      if (anchor && !isAnchorTrimmed) await captureFrom(Infinity);
+      if (anchor && !isAnchorTrimmed) await captureHistory();
     },
-    async getPage({ cursor, limit }) {
-      // The row above the page shows whether the page's first row is wrapped.
-      const newestIndex = Math.min(cursor, anchor?.endIndex ?? 0);
-      const { capture, startIndex } = await captureFrom(newestIndex - limit - 1);
-      const { historyRows, state } = capture;
+    async getPage(query) {
+      const { cursor, limit } = query;
+      const { capture, startIndex } = await captureHistory(query);
+      const { rangeRows, rangePosition, state } = capture;
       if (startIndex === undefined) {
         // Every row above the anchor is gone. Newer rows exist, but their indexes are unknown.
         const needsNewerRows = cursor > (anchor?.endIndex ?? 0);
@@ -96,9 +98,25 @@ export function createPaneHistory(
       const screenIndex = startIndex + state.historySize;
       const endIndex = Math.max(startIndex, Math.min(cursor, screenIndex));
       const firstIndex = Math.max(startIndex, endIndex - limit);
-      const captureIndex = screenIndex - historyRows.length;
-      const lines = historyRows.slice(firstIndex - captureIndex, endIndex - captureIndex);
+      const rangeIndex = startIndex + rangePosition;
+      const lines = rangeRows.slice(firstIndex - rangeIndex, endIndex - rangeIndex);
       return firstIndex > startIndex ? { lines, nextCursor: firstIndex } : { lines };
     },
   };
+}
+
+/** tmux counts rows from the screen, which was at `screenIndex` and may have moved on since. */
+function getPageRange(
+  query: HistoryQuery,
+  screenIndex: number,
+  marginRowCount: number,
+): HistoryRange {
+  const bottomDepth = Math.max(0, screenIndex - query.cursor);
+  return { topDepth: bottomDepth + query.limit + marginRowCount, bottomDepth };
+}
+
+function hasPage(capture: RangeCapture, startIndex: number, query: HistoryQuery): boolean {
+  const endPosition = Math.min(query.cursor - startIndex, capture.state.historySize);
+  // The row above the page shows whether the page's first row is wrapped.
+  return capture.rangePosition <= Math.max(0, endPosition - query.limit - 1);
 }
