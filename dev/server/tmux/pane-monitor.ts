@@ -12,6 +12,8 @@ export interface PaneMonitor {
   refresh(): Promise<Pane[]>;
   /** Refreshes first, so that the pane id cannot belong to a newer tmux server. */
   getPane(sessionId: string): Promise<Pane>;
+  /** Returns the pane as the last poll saw it. Its id may since have passed to a newer server. */
+  findPolledPane(sessionId: string): Pane | undefined;
   getProjectDirectory(projectId: string): string;
   close(): Promise<void>;
 }
@@ -36,6 +38,7 @@ export function createPaneMonitor(options: PaneMonitorOptions): PaneMonitor {
   const { tmux, registry, configuredDirectories } = options;
   const enqueue = createTaskQueue();
   let directoryByProjectId = new Map<string, string>();
+  let polledPanes: Pane[] = [];
   let pollTimer = setTimeout(pollPanes, POLL_INTERVAL_MS);
   let isClosed = false;
 
@@ -50,6 +53,7 @@ export function createPaneMonitor(options: PaneMonitorOptions): PaneMonitor {
   function refresh(): Promise<Pane[]> {
     return enqueue(async () => {
       const panes = await listPanes(tmux);
+      polledPanes = panes;
       updateRegistry(panes);
       options.onRefresh(panes);
       return panes;
@@ -103,6 +107,7 @@ export function createPaneMonitor(options: PaneMonitorOptions): PaneMonitor {
       if (!pane) throw new ApiError("notFound", `session "${sessionId}" does not exist`);
       return pane;
     },
+    findPolledPane: (sessionId) => polledPanes.find((pane) => pane.sessionId === sessionId),
     getProjectDirectory(projectId) {
       const directory = directoryByProjectId.get(projectId);
       if (directory === undefined) {

@@ -1,6 +1,11 @@
-import { servePane } from "../../../test/support/tmux/tmux-backend";
+import { ApiError } from "@/lib/protocol/api-error";
+
+import { servePane, startTestTmux } from "../../../test/support/tmux/tmux-backend";
 import type { TestPhone } from "../../../test/support/tmux/tmux-phone";
 import { waitUntil } from "../../../test/support/wait-until";
+import { listPanes } from "./pane-list";
+import { createPaneTerminal } from "./pane-terminal";
+import { createTmuxCli } from "./tmux-cli";
 
 function expectText(phone: TestPhone, text: string | RegExp) {
   return waitUntil(async () => expect(await phone.getScreen()).toMatch(text));
@@ -72,4 +77,19 @@ test("recovers with a snapshot when tmux drops output for a stalled client", asy
 
   await expectText(phone, /^dropped$/m);
   await waitUntil(async () => expect(await phone.getScreen()).toBe(await capture()));
+});
+
+test("does not open a newer tmux server's pane that has the id of a polled one", async () => {
+  const [oldServer, newServer] = await Promise.all([startTestTmux(), startTestTmux()]);
+  await Promise.all([oldServer.createSession(), newServer.createSession()]);
+  const [pane] = await listPanes(createTmuxCli(oldServer.socketPath));
+  const terminal = createPaneTerminal({
+    tmux: createTmuxCli(newServer.socketPath),
+    pane,
+    listener: { onOutput: jest.fn(), onInvalidate: jest.fn() },
+    getTmuxSessionId: () => Promise.reject(new ApiError("notFound", "the session has ended")),
+    reportError: jest.fn(),
+    onClose: jest.fn(),
+  });
+  await expect(terminal.captureScreen(jest.fn())).rejects.toMatchObject({ code: "notFound" });
 });

@@ -6,6 +6,7 @@ import { createOutputTail } from "./output-tail";
 import { PANE_STATE_FORMAT, type PaneState } from "./pane-capture";
 import { createPaneHistory, type PaneHistory } from "./pane-history";
 import { getKeyCommands, pasteText } from "./pane-input";
+import { type Pane, SESSION_ID_FORMAT } from "./pane-list";
 import { createPaneSizer, type PaneSizer } from "./pane-sizer";
 import { createSnapshot, getSnapshotCommands } from "./pane-snapshot";
 import type { TmuxCli } from "./tmux-cli";
@@ -20,9 +21,8 @@ export interface PaneTerminal extends BackendTerminal {
 
 export interface PaneTerminalOptions {
   tmux: TmuxCli;
-  paneId: string;
-  /** Where the pane is now. It saves the first connection a call to `getTmuxSessionId`. */
-  tmuxSessionId: string;
+  /** May be outdated. If it is not, it saves the first connection a call to `getTmuxSessionId`. */
+  pane: Pane;
   listener: TerminalListener;
   /** Rejects if the pane no longer exists. */
   getTmuxSessionId(): Promise<string>;
@@ -39,12 +39,13 @@ const HISTORY_REFRESH_DELAY_MS = 1000;
 
 /** Streams one pane through a control client, which is attached on first use and after a detach. */
 export function createPaneTerminal(options: PaneTerminalOptions): PaneTerminal {
-  const { tmux, paneId, listener } = options;
+  const { tmux, pane, listener } = options;
+  const { paneId } = pane;
   const tail = createOutputTail();
   const history = createPaneHistory(tmux, paneId, invalidateScreen);
   const pausedPaneIds = new Set<string>();
   let connection: Promise<Connection> | undefined;
-  let attachedSessionId: string | undefined = options.tmuxSessionId;
+  let attachedSessionId: string | undefined = pane.tmuxSessionId;
   /** The size of the last snapshot, while output still reproduces the screen. */
   let validSize: TerminalSize | undefined;
   let hasUncheckedErase = false;
@@ -53,9 +54,11 @@ export function createPaneTerminal(options: PaneTerminalOptions): PaneTerminal {
   let isClosed = false;
 
   function getConnection(): Promise<Connection> {
-    connection ??= connect().catch((error: unknown) => {
+    connection ??= connect().catch(async (error: unknown) => {
       connection = undefined;
       attachedSessionId = undefined;
+      // Rejects with `notFound` instead if the pane has ended since the last poll.
+      await options.getTmuxSessionId();
       throw error;
     });
     return connection;
@@ -70,7 +73,11 @@ export function createPaneTerminal(options: PaneTerminalOptions): PaneTerminal {
       onNotification: handleNotification,
       onExit: handleDisconnect,
     });
-    return { client, sizer: createPaneSizer(client, paneId) };
+    // A newer tmux server reuses pane ids.
+    const [reply] = await client.run([["display-message", "-p", "-t", paneId, SESSION_ID_FORMAT]]);
+    if (reply?.[0] === pane.sessionId) return { client, sizer: createPaneSizer(client, paneId) };
+    client.close();
+    throw new Error(`tmux no longer has the pane of session ${pane.sessionId}`);
   }
 
   function runInBackground(task: (current: Connection) => Promise<unknown>): void {

@@ -130,11 +130,9 @@ export async function createTmuxBackend(options: TmuxBackendOptions): Promise<Tm
       return history.getPage(query);
     },
     async openTerminal(sessionId, listener) {
-      const { paneId, tmuxSessionId } = await monitor.getPane(sessionId);
       const terminal = createPaneTerminal({
         tmux,
-        paneId,
-        tmuxSessionId,
+        pane: monitor.findPolledPane(sessionId) ?? (await monitor.getPane(sessionId)),
         listener,
         getTmuxSessionId: async () => (await monitor.getPane(sessionId)).tmuxSessionId,
         reportError: (error) => reportSessionError(sessionId, error),
