@@ -87,3 +87,20 @@ for (const { insets, ...viewport } of WINDOWS) {
     });
   });
 }
+
+test("attaches before the terminal screen has mounted", async ({ page, server }) => {
+  await page.addInitScript(() => {
+    const { send } = WebSocket.prototype;
+    WebSocket.prototype.send = function (data) {
+      if (String(data).includes("terminal:attach")) {
+        document.body.dataset.frameCountAtAttach = String(frames.length);
+      }
+      send.call(this, data);
+    };
+  });
+  await launchWithServer(page, server);
+
+  await openTerminal(page, "dev server");
+
+  await expect(page.locator("body")).toHaveAttribute("data-frame-count-at-attach", "0");
+});

@@ -15,13 +15,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 import { KeyboardSpacer } from "@/components/ui/keyboard-spacer";
-import { colors, sizes, spacing } from "@/constants/theme";
+import { sizes, spacing } from "@/constants/theme";
 import { useIsCompactLandscape } from "@/hooks/use-is-compact-landscape";
 import { useStores } from "@/hooks/use-stores";
 import type { TerminalInputStore } from "@/state/terminal/terminal-input-store";
 
 import { CtrlKey } from "./CtrlKey";
 import { Key } from "./Key";
+import { Panel } from "./Panel";
 
 interface KeyBarProps {
   input: TerminalInputStore;
@@ -42,7 +43,7 @@ export function KeyBar(props: KeyBarProps): ReactNode {
   const isNarrow = width < getMinimumWidth(isSingleRow ? 2 * ROW_KEY_COUNT : ROW_KEY_COUNT);
 
   return (
-    <View aria-label="Terminal keys" role="toolbar" style={styles.bar}>
+    <Panel aria-label="Terminal keys" color="surfaceLow" role="toolbar">
       {isSingleRow ? (
         <ScrollView
           contentContainerStyle={styles.singleRow}
@@ -60,7 +61,7 @@ export function KeyBar(props: KeyBarProps): ReactNode {
         </View>
       )}
       <KeyboardSpacer />
-    </View>
+    </Panel>
   );
 }
 
@@ -153,7 +154,6 @@ const ARROW_KEYS = [
 ] as const;
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surfaceLow },
   rows: {
     width: "100%",
     maxWidth: sizes.maxContentWidth,

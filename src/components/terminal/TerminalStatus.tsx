@@ -14,7 +14,7 @@ import { Icon } from "@/components/ui/icon";
 import { Spinner } from "@/components/ui/spinner";
 import { TextPair } from "@/components/ui/text-pair";
 import { FADE_IN, FADE_OUT } from "@/components/ui/transitions";
-import { colors, sizes, spacing } from "@/constants/theme";
+import { sizes, spacing } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useHasElapsed } from "@/hooks/use-has-elapsed";
 import { useIsNetworkAvailable } from "@/hooks/use-is-network-available";
@@ -23,6 +23,8 @@ import { useConnectionState, useServer } from "@/hooks/use-server";
 import type { ConnectionStatus } from "@/lib/client/connection";
 import { formatCount, formatTimeAgo } from "@/lib/format";
 import type { TerminalStore } from "@/state/terminal/terminal-store";
+
+import { Panel } from "./Panel";
 
 /** On a fast link the terminal is live before this, and nothing flashes. */
 const CONNECTING_DELAY_MS = 500;
@@ -77,7 +79,7 @@ export function EndedFooter(): ReactNode {
   const insets = useSafeAreaInsets();
   useAnnouncement("This session has ended");
   return (
-    <View style={styles.footer(insets.bottom)}>
+    <Panel color="surfaceLow" style={styles.footer(insets.bottom)}>
       <NoticeRow
         detail="You can still read and copy its screen."
         icon={<Icon color="textSecondary" source={Power} />}
@@ -85,7 +87,7 @@ export function EndedFooter(): ReactNode {
       >
         <Button label="Close" onPress={() => router.dismissTo("/")} variant="plain" />
       </NoticeRow>
-    </View>
+    </Panel>
   );
 }
 
@@ -136,18 +138,13 @@ function describeRetry({ lastReceivedAt, nextRetryAt }: ConnectionStatus, now: n
   const secondCount = Math.max(1, Math.round((now - lastReceivedAt) / 1000));
   const elapsedTime =
     secondCount <= 60 ? `${secondCount} s ago` : formatTimeAgo(lastReceivedAt, now);
-  return `Last heard ${elapsedTime}. ${retry}`;
+  // On a narrow screen, the line breaks between the sentences.
+  return `Last heard ${elapsedTime}. ${retry.replaceAll(" ", "\u00a0")}`;
 }
 
 const styles = StyleSheet.create({
   card: { width: "100%", maxWidth: 480 },
-  footer: (paddingBottom: number) => ({
-    paddingHorizontal: spacing.xs,
-    paddingBottom,
-    borderTopWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surfaceLow,
-  }),
+  footer: (paddingBottom: number) => ({ paddingBottom }),
   row: {
     minHeight: sizes.row + spacing.sm,
     flexDirection: "row",

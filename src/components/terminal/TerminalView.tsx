@@ -18,6 +18,7 @@ import type { TerminalStore } from "@/state/terminal/terminal-store";
 
 import { terminalHtml } from "../../../dist/terminal/terminal-html";
 import { HistoryNotice } from "./HistoryNotice";
+import { Panel } from "./Panel";
 
 interface TerminalViewProps {
   terminal: TerminalStore;
@@ -46,6 +47,10 @@ export function TerminalView({ terminal, onTap, children }: TerminalViewProps): 
     setLayout(layout, fontSize);
   }
 
+  function handleNoticeLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    page.setBottomInset(layout.height > 0 ? layout.height + spacing.lg : 0);
+  }
+
   const handlePageEvent = useEffectEvent((event: PageEvent) => {
     if (event.type === "tapped") onTap();
     if (event.type === "linkTapped") setLinkUrl(event.url);
@@ -60,45 +65,43 @@ export function TerminalView({ terminal, onTap, children }: TerminalViewProps): 
   }, [fontSize, setLayout]);
 
   return (
-    <View style={styles.frame}>
-      <TerminalWebView
-        html={terminalHtml}
-        key={loadCount}
-        onLayout={handleLayout}
-        onMessage={receiveMessage}
-        onTerminate={reload}
-        ref={setWebView}
-      />
-      {/* Not animated: the screen mounts frozen, and must be readable as soon as it is live. */}
-      {isFrozen && <View style={styles.dimmer} testID="terminal-dimmer" />}
-      <HistoryNotice status={historyStatus} />
-      <View style={[styles.footer, isFrozen && styles.fullWidth]}>
-        {isScrolled && (
-          <Animated.View entering={FADE_IN} exiting={FADE_OUT} style={styles.scrollButton}>
-            <IconButton
-              icon={ArrowDownToLine}
-              label="Scroll to bottom"
-              onPress={() => page.sendCommand({ type: "scrollToBottom" })}
-              variant="primary"
-            />
-          </Animated.View>
-        )}
-        {children}
+    <Panel color="terminal" style={styles.panel}>
+      <View style={styles.frame}>
+        <TerminalWebView
+          html={terminalHtml}
+          key={loadCount}
+          onLayout={handleLayout}
+          onMessage={receiveMessage}
+          onTerminate={reload}
+          ref={setWebView}
+        />
+        {/* Not animated: the screen mounts frozen, and must be readable as soon as it is live. */}
+        {isFrozen && <View style={styles.dimmer} testID="terminal-dimmer" />}
+        <HistoryNotice status={historyStatus} />
+        <View style={[styles.footer, isFrozen && styles.fullWidth]}>
+          {isScrolled && (
+            <Animated.View entering={FADE_IN} exiting={FADE_OUT} style={styles.scrollButton}>
+              <IconButton
+                icon={ArrowDownToLine}
+                label="Scroll to bottom"
+                onPress={() => page.sendCommand({ type: "scrollToBottom" })}
+                variant="primary"
+              />
+            </Animated.View>
+          )}
+          <View onLayout={handleNoticeLayout} style={styles.notice}>
+            {children}
+          </View>
+        </View>
+        {linkUrl && <LinkSheet onClose={() => setLinkUrl(undefined)} url={linkUrl} />}
       </View>
-      {linkUrl && <LinkSheet onClose={() => setLinkUrl(undefined)} url={linkUrl} />}
-    </View>
+    </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    flex: 1,
-    paddingTop: spacing.sm,
-    borderTopWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.terminal,
-    overflow: "hidden",
-  },
+  panel: { flex: 1 },
+  frame: { flex: 1, paddingTop: spacing.sm, overflow: "hidden" },
   dimmer: {
     position: "absolute",
     inset: 0,
@@ -109,9 +112,8 @@ const styles = StyleSheet.create({
     position: "absolute",
     right: spacing.lg,
     bottom: spacing.md,
-    alignItems: "center",
-    gap: spacing.sm,
   },
   fullWidth: { left: spacing.lg },
-  scrollButton: { alignSelf: "flex-end" },
+  scrollButton: { alignSelf: "flex-end", marginBottom: spacing.sm },
+  notice: { alignItems: "center" },
 });

@@ -27,7 +27,10 @@ const pageCommandSchema = z.discriminatedUnion("type", [
     screen: z.object({ ...screenShape, text: z.string() }),
   }),
   z.object({ type: z.literal("setFontSize"), fontSize: z.number() }),
+  /** The height that a notice covers. The last rows move above it, and the grid keeps its size. */
+  z.object({ type: z.literal("setBottomInset"), height: z.number() }),
   z.object({ type: z.literal("scrollToBottom") }),
+  z.object({ type: z.literal("endSession") }),
   /** `page` is null if the request failed. */
   z.object({ type: z.literal("history"), requestId: z.int(), page: z.nullable(historyPageSchema) }),
 ]);

@@ -24,6 +24,7 @@ export interface TerminalPageStore {
   sendCommand: (command: PageCommand) => void;
   sendFrame: (frame: TerminalFrame) => Promise<void>;
   setFontSize: (fontSize: number) => void;
+  setBottomInset: (height: number) => void;
 }
 
 interface TerminalPageOptions {
@@ -41,12 +42,14 @@ export function createTerminalPageStore(options: TerminalPageOptions): TerminalP
   const view$ = createValue(INITIAL_VIEW);
   let webView: TerminalWebViewHandle | null = null;
   let fontSize: number | undefined;
+  let bottomInset = 0;
   let bridge = openBridge();
 
   function openBridge(): PageBridge {
     const nextBridge = createPageBridge((message) => webView?.postMessage(message));
     const screen = savedScreens.get(sessionId);
     if (fontSize !== undefined) nextBridge.sendCommand({ type: "setFontSize", fontSize });
+    if (bottomInset > 0) nextBridge.sendCommand({ type: "setBottomInset", height: bottomInset });
     if (screen) nextBridge.sendCommand({ type: "restoreScreen", screen });
     return nextBridge;
   }
@@ -93,6 +96,10 @@ export function createTerminalPageStore(options: TerminalPageOptions): TerminalP
     setFontSize(nextFontSize) {
       fontSize = nextFontSize;
       bridge.sendCommand({ type: "setFontSize", fontSize });
+    },
+    setBottomInset(height) {
+      bottomInset = height;
+      bridge.sendCommand({ type: "setBottomInset", height });
     },
   };
 }

@@ -49,7 +49,10 @@ export function createTerminalStore(
   });
   const input = createTerminalInputStore({ link, page, toasts });
   const linkStatus$ = createValue(link.getStatus());
-  link.subscribeToStatus(linkStatus$.set);
+  link.subscribeToStatus((status) => {
+    linkStatus$.set(status);
+    if (status.state === "ended") page.sendCommand({ type: "endSession" });
+  });
 
   let layout: { view: Dimensions; fontSize: number } | undefined;
   let activationCount = 0;

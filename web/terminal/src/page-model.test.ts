@@ -65,6 +65,36 @@ async function createPageWithNumbers(first: number, last: number) {
   return page;
 }
 
+describe("notices", () => {
+  test("moves the last rows above a notice", async () => {
+    const page = await createPageWithNumbers(0, 4);
+
+    await page.handleCommand({ type: "setBottomInset", height: 2 * ROW_HEIGHT });
+
+    expect(page.getLines()).toEqual(["2", "3", "4"]);
+  });
+
+  test("does not move rows that a notice leaves uncovered", async () => {
+    const page = await createPageWithNumbers(0, 2);
+
+    await page.handleCommand({ type: "setBottomInset", height: 2 * ROW_HEIGHT });
+
+    expect(page.getLines()).toEqual(["0", "1", "2"]);
+  });
+
+  test("has no cursor and no mouse reporting once the session has ended", async () => {
+    const page = createPage();
+    await page.writeSnapshot("\x1b[?1002h");
+
+    await page.handleCommand({ type: "endSession" });
+
+    expect(page.viewport.getScrollback().emulator.getModes()).toMatchObject({
+      isCursorVisible: false,
+      isWheelReported: false,
+    });
+  });
+});
+
 describe("output", () => {
   test("replaces the screen with a snapshot that interrupts an escape sequence", async () => {
     const page = createPage();

@@ -15,6 +15,8 @@ import { createViewport, type Viewport } from "./viewport";
 
 /** The app's copy of the screen may be this old. A shorter interval costs CPU during a flood. */
 const SAVE_INTERVAL_MS = 250;
+/** Hides the cursor, and turns mouse reporting off so that a swipe scrolls the history. */
+const END_SESSION_SEQUENCE = "\x1b[?25l\x1b[?1000l";
 
 export type EventPoster = (event: PageEvent) => void;
 
@@ -104,6 +106,10 @@ export function createPageModel(postEvent: EventPoster): PageModel {
       }
       case "setFontSize":
         return viewport.setFontSize(command.fontSize);
+      case "setBottomInset":
+        return viewport.setBottomInset(command.height);
+      case "endSession":
+        return writeData(latest, new TextEncoder().encode(END_SESSION_SEQUENCE));
       case "scrollToBottom":
         selection.clear();
         return viewport.scrollToBottom();

@@ -29,6 +29,8 @@ export interface Viewport {
   setLiveScrollback(scrollback: Scrollback): void;
   setSize(size: Dimensions): void;
   setFontSize(fontSize: number): void;
+  /** At the bottom, the last row stays above this height. */
+  setBottomInset(height: number): void;
   /** While pinned, the view follows neither output nor snapshots, even at the bottom. */
   setPinned(isPinned: boolean): void;
   /** Returns false if the view is already at that edge. */
@@ -44,6 +46,7 @@ export function createViewport(initialScrollback: Scrollback, initialFontSize: n
   let live = initialScrollback;
   let displayed = initialScrollback;
   let size: Dimensions = { width: 0, height: 0 };
+  let bottomInset = 0;
   let fontSize = initialFontSize;
   let cell = getCellSize(fontSize);
   // A row index with a fraction, so that it survives a change of font size.
@@ -54,7 +57,7 @@ export function createViewport(initialScrollback: Scrollback, initialFontSize: n
 
   function getMaximumTop(): number {
     const { emulator } = displayed;
-    const fullRowCount = Math.floor(size.height / cell.height);
+    const fullRowCount = Math.max(1, Math.floor((size.height - bottomInset) / cell.height));
     return Math.max(emulator.getScreenIndex(), emulator.getEndIndex() - fullRowCount);
   }
 
@@ -118,6 +121,10 @@ export function createViewport(initialScrollback: Scrollback, initialFontSize: n
     setFontSize(nextFontSize) {
       fontSize = nextFontSize;
       cell = getCellSize(fontSize);
+      update();
+    },
+    setBottomInset(height) {
+      bottomInset = height;
       update();
     },
     setPinned(nextIsPinned) {
