@@ -89,6 +89,20 @@ test.describe("with a 180 × 50 desktop", () => {
     expect(await getPaneSize(tmux, paneId)).toBe("180x50");
   });
 
+  test("pans up in a program that uses the mouse", async ({ page, tmux, paneId, openPane }) => {
+    const desktop = await tmux.attachDesktop(paneId);
+    await openPane();
+    await desktop.type("x");
+    await expect.poll(() => getPaneSize(tmux, paneId)).toBe("180x50");
+    await desktop.type("\x15printf '\\e[?1049h\\e[?1000h\\e[Hfirst\\e[50Hlast'; sleep 600\r");
+    await expect.poll(async () => (await getScreenText(page)).trim()).toBe("last");
+    const touchscreen = await createTouchscreen(page);
+
+    await touchscreen.drag({ x: 200, y: 200 }, { x: 200, y: 500 });
+
+    await expect(getTerminalFrame(page).getByText("first", { exact: true })).toBeInViewport();
+  });
+
   test("takes the size back on the next key", async ({ page, tmux, paneId, openPane }) => {
     const desktop = await tmux.attachDesktop(paneId);
     await openPane();

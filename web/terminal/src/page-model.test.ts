@@ -283,6 +283,8 @@ describe("selection", () => {
     ["error: see above", 1, "error"],
     ["a 你好 b", 5, "你好"],
     ["│name│", 2, "name"],
+    ["one two", 3, "one"],
+    ["  indented", 1, "indented"],
     ["a   b", 2, ""],
   ])("selects the word of %j at column %i", async (text, columnIndex, expected) => {
     const page = createPage();

@@ -24,7 +24,10 @@ export function createScroller(viewport: Viewport, postEvent: EventPoster): Scro
   let stopAnimation: (() => void) | undefined;
 
   function isWheelReported(): boolean {
-    return !viewport.isScrolled() && viewport.getScrollback().emulator.getModes().isWheelReported;
+    const { emulator } = viewport.getScrollback();
+    // A desktop's taller grid is panned instead, or its first rows could not be reached.
+    const isTopRowVisible = viewport.getVisibleRange().start === emulator.getScreenIndex();
+    return !viewport.isScrolled() && isTopRowVisible && emulator.getModes().isWheelReported;
   }
 
   function postWheelEvent(distance: number, point: Point): void {

@@ -6,7 +6,7 @@ export interface Selection {
   getRange(): CellRange | undefined;
   /** The text as it was when the range last changed, even if output has since overwritten it. */
   getText(): string;
-  /** Selects nothing if there is no word at `position`. */
+  /** Selects nothing if there is no word at or beside `position`. */
   selectWordAt(position: CellPosition): void;
   /** Selects from `anchor`, all of which stays selected, to `position`. */
   extendTo(anchor: CellRange, position: CellPosition): void;
@@ -26,8 +26,12 @@ export function createSelection(viewport: Viewport): Selection {
   return {
     getRange: () => range,
     getText: () => text,
-    selectWordAt(position) {
-      setRange(findWordAt(viewport.getScrollback().getRow, position));
+    selectWordAt({ rowIndex, columnIndex }) {
+      const { getRow } = viewport.getScrollback();
+      const findWordAtOffset = (offset: number): CellRange | undefined =>
+        findWordAt(getRow, { rowIndex, columnIndex: columnIndex + offset });
+      // A finger covers several columns, so it often lands on the space beside a word.
+      setRange(findWordAtOffset(0) ?? findWordAtOffset(-1) ?? findWordAtOffset(1));
     },
     extendTo({ start, end }, position) {
       setRange({
