@@ -3,7 +3,14 @@ import type { Page } from "@playwright/test";
 import { sizes } from "@/constants/theme";
 import { estimateViewSize } from "@/lib/terminal/screen-layout";
 
-import { expect, getButton, launchWithServer, setSafeAreaInsets, test } from "./fixtures";
+import {
+  expect,
+  getButton,
+  launchWithServer,
+  openSession,
+  setSafeAreaInsets,
+  test,
+} from "./fixtures";
 import { openTerminal } from "./terminal-fixtures";
 
 const KEY_LABELS = [
@@ -25,6 +32,7 @@ const KEY_LABELS = [
   "Enter",
 ];
 
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const WINDOWS = [
   { width: 320, height: 568, insets: { top: 20 } },
   { width: 360, height: 640, insets: { top: 24 } },
@@ -32,6 +40,10 @@ const WINDOWS = [
   { width: 667, height: 375, insets: {} },
   { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 21 } },
 ];
+
+function getViewBox(page: Page) {
+  return page.getByTitle("Terminal", { exact: true }).boundingBox();
+}
 
 /** Resolves to the labels of the keys that are full touch targets and wholly inside the window. */
 function listUsableKeys(page: Page) {
@@ -62,10 +74,10 @@ for (const { insets, ...viewport } of WINDOWS) {
     test("measures the size that it estimates at the tap", async ({ page }) => {
       await openTerminal(page, "dev server");
 
-      expect(await page.getByTitle("Terminal", { exact: true }).boundingBox()).toMatchObject(
+      expect(await getViewBox(page)).toMatchObject(
         estimateViewSize({
           window: viewport,
-          insets: { top: 0, right: 0, bottom: 0, left: 0, ...insets },
+          insets: { ...NO_INSETS, ...insets },
           isCompactLandscape: viewport.width > viewport.height,
           hasDemoRibbon: false,
           hasBanner: false,
@@ -103,4 +115,24 @@ test("attaches before the terminal screen has mounted", async ({ page, server })
   await openTerminal(page, "dev server");
 
   await expect(page.locator("body")).toHaveAttribute("data-frame-count-at-attach", "0");
+});
+
+test("includes the demo ribbon and the fallback banner in its estimate", async ({ page }) => {
+  await page.goto("/");
+  await getButton(page, "Explore a demo").click();
+  await openSession(page, "Webhook retries");
+
+  await getButton(page, "Open terminal").first().click();
+
+  await expect
+    .poll(() => getViewBox(page))
+    .toMatchObject(
+      estimateViewSize({
+        window: page.viewportSize()!,
+        insets: NO_INSETS,
+        isCompactLandscape: false,
+        hasDemoRibbon: true,
+        hasBanner: true,
+      }),
+    );
 });
