@@ -88,17 +88,22 @@ function EntryText({ entryText }: { entryText: EntryTextStore }): ReactNode {
   const insets = useSafeAreaInsets();
   const isDiff = isUnifiedDiff(text);
   return (
-    <LegendList
-      contentContainerStyle={{ paddingTop: spacing.md, paddingBottom: insets.bottom + spacing.md }}
-      data={splitIntoChunks(text, CHUNK_LIMITS)}
-      estimatedItemSize={CHUNK_LIMITS.maxLineCount * typography.code.lineHeight}
-      keyExtractor={(_chunk, index) => String(index)}
-      ListFooterComponent={<EntryTextFooter entryText={entryText} />}
-      recycleItems
-      renderItem={({ item }) => <CodeLines isDiff={isDiff} text={item} />}
-      style={LIST_STYLE}
-      tabIndex={0}
-    />
+    <>
+      <LegendList
+        contentContainerStyle={{
+          paddingTop: spacing.md,
+          paddingBottom: insets.bottom + spacing.md,
+        }}
+        data={splitIntoChunks(text, CHUNK_LIMITS)}
+        estimatedItemSize={CHUNK_LIMITS.maxLineCount * typography.code.lineHeight}
+        keyExtractor={(_chunk, index) => String(index)}
+        recycleItems
+        renderItem={({ item }) => <CodeLines isDiff={isDiff} text={item} />}
+        style={LIST_STYLE}
+        tabIndex={0}
+      />
+      <EntryTextFooter entryText={entryText} />
+    </>
   );
 }
 
