@@ -86,6 +86,7 @@ const config: ExpoConfig = {
     "./plugins/with-ios-private-storage.ts",
     "./plugins/with-android-keep-alive-service.ts",
     "./plugins/with-android-network-security.ts",
+    "./plugins/with-android-socket-redirects-disabled.ts",
     "./plugins/with-android-telemetry-disabled.ts",
     ["expo-router", { sitemap: false }],
     [

@@ -7,6 +7,7 @@ import { parseBaseUrl } from "@/lib/client/base-url";
 
 import lockfile from "../package-lock.json";
 import withAndroidNetworkSecurity from "../plugins/with-android-network-security";
+import withAndroidSocketRedirectsDisabled from "../plugins/with-android-socket-redirects-disabled";
 import withIosPrivateStorage from "../plugins/with-ios-private-storage";
 
 let config;
@@ -24,17 +25,18 @@ beforeAll(() => {
   ({ manifest } = config._internal.modResults.android.manifest);
 });
 
+function readTemplateFile(filePath) {
+  const archivePath = require.resolve("expo/template.tgz");
+  return execFileSync("tar", ["-xzOf", archivePath, `package/${filePath}`], { encoding: "utf8" });
+}
+
 describe("iOS", () => {
   async function modifyAppDelegate(contents) {
     const { appDelegate } = withIosPrivateStorage({}).mods.ios;
     return (await appDelegate({ modResults: { contents }, modRequest: {} })).modResults.contents;
   }
 
-  function readTemplateAppDelegate() {
-    const archivePath = require.resolve("expo/template.tgz");
-    const memberPath = "package/ios/HelloWorld/AppDelegate.swift";
-    return execFileSync("tar", ["-xzOf", archivePath, memberPath], { encoding: "utf8" });
-  }
+  const readTemplateAppDelegate = () => readTemplateFile("ios/HelloWorld/AppDelegate.swift");
 
   test("allows cleartext to the mesh range and to mesh names", () => {
     expect(infoPlist.NSAppTransportSecurity.NSExceptionDomains).toMatchObject({
@@ -120,6 +122,18 @@ describe("Android", () => {
         "com.google.android.c2dm.permission.RECEIVE",
       ]),
     );
+  });
+
+  test("disables WebSocket redirects before React Native starts", async () => {
+    const contents = readTemplateFile(
+      "android/app/src/main/java/com/helloworld/MainApplication.kt",
+    );
+    const { mainApplication } = withAndroidSocketRedirectsDisabled({}).mods.android;
+
+    const { modResults } = await mainApplication({ modResults: { contents }, modRequest: {} });
+
+    const launchCode = modResults.contents.split("onCreate()").at(-1).split("loadReactNative")[0];
+    expect(launchCode).toContain("followRedirects(false)");
   });
 
   test("disables backups", () => {

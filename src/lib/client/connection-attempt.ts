@@ -13,7 +13,7 @@ export const PROBE_TIMEOUT_MS = 3000;
 interface ConnectionAttemptOptions {
   /**
    * If true, the channel opens without a health check before it, which saves two round trips.
-   * Otherwise the check comes first, because a WebSocket follows redirects on Android.
+   * Otherwise the check comes first, because only HTTP errors name their cause.
    */
   isServerVerified: boolean;
   onHealth(health: Health): void;

@@ -4,6 +4,7 @@ import { inspect } from "node:util";
 
 import { Server } from "socket.io";
 
+import { openChannel } from "../../../test/contract/channels";
 import { testConnection } from "./connection-test";
 import { REQUEST_TIMEOUT_MS } from "./http-client";
 import { createNetworkServerApi } from "./network-server-api";
@@ -146,6 +147,23 @@ describe("the token", () => {
     expect(handshake.headers.authorization).toBe(`Bearer ${TOKEN}`);
     expect(handshake.url).not.toContain(TOKEN);
   });
+
+  test.each(["GET", "POST"])("does not follow a redirect of a polling %s", async (method) => {
+    const target = await startStub({ status: 404 });
+    const { url, httpServer } = await startStub({ socketPath: "/socket.io" });
+    const [serveRequest] = httpServer.listeners("request");
+    httpServer.removeAllListeners("upgrade").on("upgrade", (_, socket) => socket.destroy());
+    httpServer.removeAllListeners("request").on("request", (request, response) => {
+      const isRedirected = request.method === method && request.url !== "/health";
+      if (isRedirected) response.writeHead(307, { Location: target.url + request.url }).end();
+      else serveRequest(request, response);
+    });
+
+    const error = await getRejection(testConnection(createApi(url)));
+
+    expect(error.code).toBe("socketBlocked");
+    expect(target.requests.map((request) => request.method)).toEqual([]);
+  });
 });
 
 describe("testConnection", () => {
@@ -200,6 +218,19 @@ describe("testConnection", () => {
 
     await expect(testConnection(createApi(url))).resolves.toEqual(HEALTH);
   });
+});
+
+test("polling carries non-ASCII text in both directions", async () => {
+  const { url, io, httpServer } = await startStub({ socketPath: "/socket.io" });
+  httpServer.removeAllListeners("upgrade").on("upgrade", (_, socket) => socket.destroy());
+  io.on("connection", (socket) =>
+    socket.on("transcript:attach", ({ sessionId }, acknowledge) =>
+      acknowledge({ error: { code: "notFound", message: sessionId } }),
+    ),
+  );
+  const channel = await openChannel(createApi(url));
+
+  await expect(channel.attachTranscript("你好 🙂")).rejects.toThrow("你好 🙂");
 });
 
 describe("a newer server", () => {

@@ -109,7 +109,8 @@ export function createNetworkServerApi(options: NetworkServerApiOptions): Server
       const request = { ...ROUTES.transcribeAudio, body, timeoutMs };
       return (await fetchValue(textResponseSchema, request)).text;
     },
-    openChannel: (listener) => openSocketChannel({ baseUrl, readToken, listener, onInvalidRecord }),
+    openChannel: (listener) =>
+      openSocketChannel({ baseUrl, readToken, fetch, listener, onInvalidRecord }),
   };
 }
 

@@ -1,3 +1,4 @@
+import { transports } from "engine.io-client";
 import { io } from "socket.io-client";
 import { z } from "zod";
 
@@ -14,6 +15,7 @@ import {
   toApiError,
 } from "./client-errors";
 import { REQUEST_TIMEOUT_MS } from "./http-client";
+import { createPollingTransport } from "./polling-transport";
 import { describeIssue, type InvalidRecordHandler } from "./response-parser";
 import { createSocketTerminal } from "./socket-terminal";
 
@@ -23,12 +25,13 @@ const acknowledgementSchema = z.object({ error: errorBodySchema.optional() });
 interface SocketChannelOptions {
   baseUrl: string;
   readToken: () => Promise<string>;
+  fetch: typeof fetch;
   listener: ChannelListener;
   onInvalidRecord: InvalidRecordHandler;
 }
 
 export function openSocketChannel(options: SocketChannelOptions): ServerChannel {
-  const { baseUrl, readToken, listener, onInvalidRecord } = options;
+  const { baseUrl, readToken, fetch, listener, onInvalidRecord } = options;
   const { origin, pathname } = new URL(baseUrl);
   const pendingRejections = new Set<(error: ApiError) => void>();
   let token = "";
@@ -37,7 +40,8 @@ export function openSocketChannel(options: SocketChannelOptions): ServerChannel 
   // A path in the URL would select a namespace, so the base URL's prefix goes in `path`.
   const socket = io(origin, {
     path: pathname.replace(/\/$/, "") + SOCKET_PATH,
-    transports: ["websocket", "polling"],
+    // Only Android's WebSocket can follow a redirect, and a config plugin disables that.
+    transportImplementations: [transports.websocket, createPollingTransport(fetch)],
     tryAllTransports: true,
     autoConnect: false,
     forceNew: true,
