@@ -180,6 +180,14 @@ describe("tmux server", () => {
     expect(await tmux.run("show-environment", "-g")).not.toContain("secret");
   });
 
+  test("does not pass what npm run adds to the environment", async () => {
+    const PATH = `/app/node_modules/.bin:/npm/node-gyp-bin:${process.env.PATH}`;
+    const npmEnv = { npm_execpath: "npm", PATH, EDITOR: "vi", INIT_CWD: "/app" };
+    const { tmux } = await startWithoutServer(npmEnv);
+
+    expect(await tmux.run("show-environment", "-g")).not.toMatch(/^(EDITOR=|\w+=\/app\b)/m);
+  });
+
   test("removes every session when the tmux server exits during an attachment", async () => {
     const { api, tmux, attach } = await servePane();
     await attach();

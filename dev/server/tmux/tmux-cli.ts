@@ -67,6 +67,13 @@ export function isNoServerError(error: unknown): boolean {
 /** Omits the access token and npm's variables, which a new tmux server would pass to every shell. */
 export function getChildEnvironment(): NodeJS.ProcessEnv {
   const env = { ...process.env };
+  if (env.npm_execpath) {
+    // `npm run` prepends this project's binaries to PATH, and its own node-gyp-bin after them.
+    env.PATH = env.PATH?.replace(/^.*?\/node-gyp-bin:/, "");
+    for (const name of ["COLOR", "INIT_CWD", "NODE"]) delete env[name];
+    // npm's default for an unset EDITOR switches zsh to vi key bindings.
+    if (env.EDITOR === "vi") delete env.EDITOR;
+  }
   for (const name of Object.keys(env)) {
     if (/^(PANEHOP|npm)_/.test(name)) delete env[name];
   }
