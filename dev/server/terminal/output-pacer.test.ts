@@ -7,7 +7,12 @@ afterEach(() => jest.useRealTimers());
 const SNAPSHOT = { type: "snapshot", offset: 0, columnCount: 50, rowCount: 40 };
 
 /** The client acknowledges after `roundTripMs`, plus the time in the link's queue. */
-function createFixture({ roundTripMs, bytesPerMs = Infinity, encode = Buffer.from }) {
+function createFixture({
+  roundTripMs,
+  bytesPerMs = Infinity,
+  encode = Buffer.from,
+  screen = "screen",
+}) {
   const frames = [];
   let busyUntil = 0;
   let text = "";
@@ -24,7 +29,7 @@ function createFixture({ roundTripMs, bytesPerMs = Infinity, encode = Buffer.fro
       if (onRendered) setTimeout(onRendered, queueingDelayMs + roundTripMs);
     },
     requestSnapshot() {
-      setTimeout(() => pacer.push({ ...SNAPSHOT, data: Buffer.from("screen") }), 1);
+      setTimeout(() => pacer.push({ ...SNAPSHOT, data: Buffer.from(screen) }), 1);
     },
   });
   const write = (output) => pacer.push({ type: "output", offset: 0, data: Buffer.from(output) });
@@ -107,14 +112,26 @@ describe("flow control", () => {
     expect(Math.max(...frames.map((frame) => frame.queueingDelayMs))).toBeLessThan(400);
   });
 
-  test("sends one snapshot per round trip during a flood on a slow link", () => {
-    const { frames, writeRepeatedly } = createStartedFixture({ roundTripMs: 800, bytesPerMs: 8 });
+  /** Returns the frames of four seconds of a flood at 800 ms and 64 kbit/s. */
+  function recordFlood(screen) {
+    const { frames, writeRepeatedly } = createStartedFixture({
+      roundTripMs: 800,
+      bytesPerMs: 8,
+      screen,
+    });
     writeRepeatedly(CHUNK, 2000, 1);
     frames.length = 0;
-
     writeRepeatedly(CHUNK, 4000, 1);
+    return frames;
+  }
 
-    expect(frames.map((frame) => frame.isSnapshot)).toEqual(Array(5).fill(true));
+  test("sends eight small snapshots a second during a flood on a slow link", () => {
+    expect(recordFlood("screen").map((frame) => frame.isSnapshot)).toEqual(Array(32).fill(true));
+  });
+
+  test("sends a large snapshot only once the last is rendered", () => {
+    const frames = recordFlood("x".repeat(1600));
+    expect(frames.map((frame) => frame.isSnapshot)).toEqual(Array(4).fill(true));
   });
 
   test("sends the screen after Ctrl-C without waiting for an acknowledgement", () => {

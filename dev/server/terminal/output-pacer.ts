@@ -15,6 +15,10 @@ const MAX_BACKLOG_MS = 1000;
 const MAX_URGENT_BACKLOG_MS = 125;
 export const MAX_BACKLOG_BYTES = 4 * 1024 * 1024;
 const TYPICAL_COMPRESSION_RATIO = 8;
+/** A flood's next snapshot need not wait for the last to be rendered, only for this interval. */
+const FLOOD_SNAPSHOT_INTERVAL_MS = 125;
+/** It does wait while more snapshot bytes than this are in flight, which would delay Ctrl-C. */
+const MAX_FLOOD_BYTES = 1536;
 
 /** Frames that may pass a closed window after Ctrl-C: the last output, and a late prompt. */
 const INTERRUPT_FRAME_COUNT = 3;
@@ -48,7 +52,7 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
   let backlog: Uint8Array[] = [];
   let backlogByteCount = 0;
   /** While a snapshot that replaced a backlog is in flight, the flood probably continues. */
-  let floodSnapshotCount = 0;
+  let floodByteCount = 0;
   let interruptFrameCount = 0;
   let lastOutputAt = 0;
   let lastSentAt = -Infinity;
@@ -80,7 +84,11 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
   }
 
   function isBlocked(): boolean {
-    return floodSnapshotCount > 0 || !window.isOpen();
+    return floodByteCount > 0 || !window.isOpen();
+  }
+
+  function canOverlapSnapshots(): boolean {
+    return mode === "skipping" && floodByteCount <= MAX_FLOOD_BYTES && window.isOpen();
   }
 
   /** Returns undefined if nothing can be sent before the next frame or acknowledgement. */
@@ -88,7 +96,8 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
     const isIdle = mode === "streaming" && !snapshot && backlogByteCount === 0;
     if (!isStarted || isIdle || mode === "capturing") return undefined;
     if (isBlocked()) {
-      return interruptFrameCount > 0 ? lastOutputAt + INTERRUPT_SETTLE_MS : undefined;
+      if (interruptFrameCount > 0) return lastOutputAt + INTERRUPT_SETTLE_MS;
+      return canOverlapSnapshots() ? lastSentAt + FLOOD_SNAPSHOT_INTERVAL_MS : undefined;
     }
     if (mode === "skipping" || snapshot) return 0;
     if (backlogByteCount >= getFrameCapacityBytes()) {
@@ -113,7 +122,7 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
   }
 
   function sendNext(): void {
-    const isBypass = isBlocked();
+    const isBypass = isBlocked() && interruptFrameCount > 0;
     if (isBypass) {
       interruptFrameCount--;
       skipBacklogOver(MAX_URGENT_BACKLOG_MS);
@@ -147,7 +156,7 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
     const encoded = options.encode(data);
     const byteCounts = { encoded: encoded.length, decoded: data.length };
     const acknowledge = window.recordFrame(byteCounts, isFlood);
-    if (isFlood) floodSnapshotCount++;
+    if (isFlood) floodByteCount += encoded.length;
     lastSentAt = performance.now();
     lastFrameByteCount = encoded.length;
     const intervalMs = getFrameIntervalMs();
@@ -161,7 +170,7 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
       acknowledge &&
         (() => {
           acknowledge();
-          if (isFlood) floodSnapshotCount--;
+          if (isFlood) floodByteCount -= encoded.length;
           flushOutput();
         }),
     );
