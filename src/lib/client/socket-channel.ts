@@ -117,7 +117,10 @@ export function openSocketChannel(options: SocketChannelOptions): ServerChannel 
   function closeChannel(error: ApiError): void {
     closeError = error;
     clearTimeout(handshakeTimer);
+    const isOpening = socket.io.engine?.readyState === "opening";
     socket.off().disconnect();
+    // Engine.IO leaves an opening transport pending, and Chromium queues later WebSockets behind it.
+    if (isOpening) socket.io.engine.transport.close();
     for (const reject of pendingRejections) reject(error);
   }
 
