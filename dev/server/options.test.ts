@@ -54,3 +54,9 @@ test.each([
 ])("refuses %j", (argv, message) => {
   expect(() => parseOptions(argv, {})).toThrow(message);
 });
+
+test("refuses a --tmux-socket that is a regular file", () => {
+  expect(() => parseOptions(["--tmux", "--tmux-socket", __filename], {})).toThrow(
+    "--tmux-socket must be a socket or an unused path",
+  );
+});

@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { statSync } from "node:fs";
 import { resolve } from "node:path";
 import { parseArgs } from "node:util";
 
@@ -52,7 +53,8 @@ export function parseOptions(argv: string[], env: Partial<NodeJS.ProcessEnv>): D
     token: token ?? randomBytes(24).toString("base64url"),
     tmux: {
       directory,
-      socketPath: values["tmux-socket"] && resolve(directory, values["tmux-socket"]),
+      socketPath:
+        values["tmux-socket"] && checkSocketPath(resolve(directory, values["tmux-socket"])),
       configPath: values.config && resolve(directory, values.config),
     },
   };
@@ -78,6 +80,14 @@ function parseFlags(args: string[]): Flags {
   } catch (error) {
     throw new Error(`${(error as Error).message}\n\n${USAGE}`);
   }
+}
+
+/** tmux deletes whatever file is at `socketPath` when it starts a server. */
+function checkSocketPath(socketPath: string): string {
+  if (statSync(socketPath, { throwIfNoEntry: false })?.isSocket() === false) {
+    throw new Error(`--tmux-socket must be a socket or an unused path, received "${socketPath}"`);
+  }
+  return socketPath;
 }
 
 function parseToken(value: string | undefined): string | undefined {
