@@ -1,22 +1,27 @@
-import { spawn } from "node:child_process";
+import { spawn, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
+import { connect } from "node:net";
+import { setTimeout as delay } from "node:timers/promises";
 
 import { getPortPromise } from "portfinder";
 
 import { EXPO_ENVIRONMENT } from "./expo-environment";
 import { formatServerInfo, startDevServer } from "./server/dev-server";
+import { USAGE } from "./server/options";
 import { TEST_TOKEN } from "./server/test-token";
 
 const DEFAULT_PREVIEW_PORT = 8081;
+const PORT_POLL_INTERVAL_MS = 200;
 
 /** Runs the dev server and the preview until either Ctrl-C or the end of the preview. */
-async function startDevelopment(): Promise<void> {
-  const server = await startDevServer(process.argv.slice(2));
+async function startDevelopment(argv: string[]): Promise<void> {
+  if (argv.includes("--help")) return console.log(USAGE);
+
+  const server = await startDevServer(argv);
   const port = await getPortPromise({ port: DEFAULT_PREVIEW_PORT });
   // Any web page can load the bundle as a script, so a secret token travels in the URL's fragment.
   const isSecretToken = server.token !== TEST_TOKEN;
   const fragment = isSecretToken ? `/#token=${encodeURIComponent(server.token)}` : "";
-  console.log(`Preview         http://localhost:${port}${fragment}\n${formatServerInfo(server)}\n`);
 
   const expoArguments = ["start", "dev/preview", "--web", "--localhost", "--port", String(port)];
   const preview = spawn(process.execPath, [require.resolve("expo/bin/cli"), ...expoArguments], {
@@ -31,12 +36,34 @@ async function startDevelopment(): Promise<void> {
   for (const signal of ["SIGINT", "SIGTERM"] as const)
     process.on(signal, () => preview.kill(signal));
 
-  await once(preview, "exit");
+  const exited = once(preview, "exit");
+  // Expo takes seconds to start, during which a browser would report the URL as unreachable.
+  if (await waitUntilListening(preview, port)) {
+    console.log(
+      `\nPreview         http://localhost:${port}${fragment}\n${formatServerInfo(server)}\n`,
+    );
+  }
+  await exited;
   await server.close();
   process.exitCode = preview.exitCode ?? 0;
 }
 
-startDevelopment().catch((error: unknown) => {
+/** Resolves to false if `preview` exits before `port` accepts a connection. */
+async function waitUntilListening(preview: ChildProcess, port: number): Promise<boolean> {
+  while (preview.exitCode === null && preview.signalCode === null) {
+    const socket = connect(port, "localhost");
+    try {
+      await once(socket, "connect");
+      socket.end();
+      return true;
+    } catch {
+      await delay(PORT_POLL_INTERVAL_MS);
+    }
+  }
+  return false;
+}
+
+startDevelopment(process.argv.slice(2)).catch((error: unknown) => {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;
 });
