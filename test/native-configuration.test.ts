@@ -38,6 +38,14 @@ describe("iOS", () => {
 
   const readTemplateAppDelegate = () => readTemplateFile("ios/HelloWorld/AppDelegate.swift");
 
+  test("links the local module that lists on-device speech locales", () => {
+    const argv = ["expo-modules-autolinking", "resolve", "--platform", "apple", "--json"];
+
+    const { modules } = JSON.parse(execFileSync("npx", argv, { encoding: "utf8" }));
+
+    expect(modules.flatMap(({ swiftModuleNames }) => swiftModuleNames)).toContain("SpeechLocales");
+  });
+
   test("allows cleartext to the mesh range and to mesh names", () => {
     expect(infoPlist.NSAppTransportSecurity.NSExceptionDomains).toMatchObject({
       "100.64.0.0/10": { NSExceptionAllowsInsecureHTTPLoads: true },

@@ -1,3 +1,4 @@
+import { requireNativeModule } from "expo";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { getLocales } from "expo-localization";
 import { ExpoSpeechRecognitionModule } from "expo-speech-recognition";
@@ -6,6 +7,7 @@ import { Platform } from "react-native";
 import { phoneDeviceDictation } from "./phone-device-dictation";
 import { END_TIMEOUT_MS, START_TIMEOUT_MS } from "./phone-speech-recognition";
 
+jest.mock("expo", () => ({ requireNativeModule: jest.fn() }));
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
@@ -36,7 +38,14 @@ function setLanguage(languageTag: string) {
 }
 
 function setLocales(locales: string[], installedLocales = locales) {
-  speech.getSupportedLocales.mockResolvedValue({ locales, installedLocales });
+  speech.getSupportedLocales.mockResolvedValue({
+    locales,
+    installedLocales: Platform.OS === "ios" ? locales : installedLocales,
+  });
+  jest.mocked(requireNativeModule).mockReturnValue({
+    getOnDeviceLocales: async (languageCode) =>
+      installedLocales.filter((locale) => locale.startsWith(`${languageCode}-`)),
+  });
 }
 
 async function startRecording() {
@@ -101,10 +110,21 @@ test("refuses to start when the microphone permission is denied", async () => {
   await expectRefusal("permissionDenied");
 });
 
-test("refuses to start on a phone without on-device recognition", async () => {
-  speech.supportsOnDeviceRecognition.mockReturnValue(false);
+test("uses an installed model for another region of the language", async () => {
+  setLanguage("en-GB");
+  setLocales(["en-GB", "en-US"], ["en-US"]);
 
-  await expectRefusal("unsupportedDevice");
+  await startRecording();
+
+  expect(speech.start).toHaveBeenCalledWith(expect.objectContaining({ lang: "en-US" }));
+});
+
+test("uses another region of the language if the phone's region is not listed", async () => {
+  setLanguage("en-DE");
+
+  await startRecording();
+
+  expect(speech.start).toHaveBeenCalledWith(expect.objectContaining({ lang: "en-US" }));
 });
 
 test("refuses to start in an unsupported language", async () => {
@@ -221,8 +241,8 @@ test("keeps the screen on until recognition ends", async () => {
 });
 
 if (Platform.OS === "ios") {
-  test("refuses another region of the language, whose on-device support is unknown", async () => {
-    setLanguage("en-DE");
+  test("refuses a language that only Apple's servers recognise", async () => {
+    setLocales(["de-DE"], []);
 
     await expectRefusal("unsupportedLanguage");
   });
@@ -239,19 +259,16 @@ if (Platform.OS === "ios") {
 }
 
 if (Platform.OS === "android") {
-  test("refuses to start below API level 33", async () => {
-    jest.spyOn(Platform, "Version", "get").mockReturnValue(32);
+  test("refuses to start on a phone without on-device recognition", async () => {
+    speech.supportsOnDeviceRecognition.mockReturnValue(false);
 
     await expectRefusal("unsupportedDevice");
   });
 
-  test("uses an installed model for another region of the language", async () => {
-    setLanguage("en-GB");
-    setLocales(["en-GB", "en-US"], ["en-US"]);
+  test("refuses to start below API level 33", async () => {
+    jest.spyOn(Platform, "Version", "get").mockReturnValue(32);
 
-    await startRecording();
-
-    expect(speech.start).toHaveBeenCalledWith(expect.objectContaining({ lang: "en-US" }));
+    await expectRefusal("unsupportedDevice");
   });
 
   test("reports a missing model without downloading it", async () => {

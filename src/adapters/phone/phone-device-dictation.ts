@@ -1,3 +1,4 @@
+import { requireNativeModule } from "expo";
 import { getLocales } from "expo-localization";
 import { ExpoSpeechRecognitionModule as speech } from "expo-speech-recognition";
 import { Platform } from "react-native";
@@ -7,6 +8,17 @@ import { startRecognition } from "./phone-speech-recognition";
 
 /** Below this level, `requiresOnDeviceRecognition` is only a preference. */
 const MIN_ANDROID_API_LEVEL = 33;
+
+/** Implemented for iOS in modules/speech-locales. */
+interface SpeechLocalesModule {
+  getOnDeviceLocales: (languageCode: string) => Promise<string[]>;
+}
+
+interface OnDeviceLocales {
+  /** Includes the locales whose model can be downloaded. */
+  locales: string[];
+  installedLocales: string[];
+}
 
 /** Recognises speech on the phone, and fails where the system would use its vendor's servers. */
 export const phoneDeviceDictation: Dictation = {
@@ -32,12 +44,8 @@ export const phoneDeviceDictation: Dictation = {
 };
 
 async function getRecognitionLocale(): Promise<{ locale: string; isInstalled: boolean }> {
-  const isOutdated = Platform.OS === "android" && Platform.Version < MIN_ANDROID_API_LEVEL;
-  if (isOutdated || !speech.supportsOnDeviceRecognition()) {
-    throw new DictationError("unsupportedDevice", "on-device recognition is not supported");
-  }
-
-  const { locales, installedLocales } = await speech.getSupportedLocales({});
+  const { locales, installedLocales } =
+    Platform.OS === "ios" ? await getIosLocales() : await getAndroidLocales();
   const locale = findLocale(installedLocales) ?? findLocale(locales);
   if (!locale) {
     const { languageTag } = getLocales()[0];
@@ -46,12 +54,29 @@ async function getRecognitionLocale(): Promise<{ locale: string; isInstalled: bo
   return { locale, isInstalled: installedLocales.includes(locale) };
 }
 
+/**
+ * expo-speech-recognition also lists the locales that lack an on-device model, and would use
+ * Apple's servers for them.
+ */
+async function getIosLocales(): Promise<OnDeviceLocales> {
+  const speechLocales = requireNativeModule<SpeechLocalesModule>("SpeechLocales");
+  const locales = await speechLocales.getOnDeviceLocales(getLocales()[0].languageCode ?? "");
+  return { locales, installedLocales: locales };
+}
+
+async function getAndroidLocales(): Promise<OnDeviceLocales> {
+  if (Number(Platform.Version) < MIN_ANDROID_API_LEVEL || !speech.supportsOnDeviceRecognition()) {
+    throw new DictationError("unsupportedDevice", "on-device recognition is not supported");
+  }
+  return speech.getSupportedLocales({});
+}
+
+/** Prefers the phone's region, and otherwise takes any region of its language. */
 function findLocale(locales: string[]): string | undefined {
   const { languageTag, languageCode, languageRegionCode, regionCode } = getLocales()[0];
   const tags = [languageTag, `${languageCode}-${languageRegionCode ?? regionCode}`];
-  const exactLocale = tags.find((tag) => locales.includes(tag));
-  // iOS reports on-device support for the phone's own locale only, and uses Apple's servers for a
-  // locale that lacks it. Android's on-device recogniser is safe with any region of the language.
-  if (exactLocale || Platform.OS === "ios") return exactLocale;
-  return locales.find((locale) => locale.startsWith(`${languageCode}-`));
+  return (
+    tags.find((tag) => locales.includes(tag)) ??
+    locales.find((locale) => locale.startsWith(`${languageCode}-`))
+  );
 }

@@ -44,7 +44,7 @@ const NOTICE_BY_ERROR_CODE: Record<DictationErrorCode, Notice> = {
     icon: Languages,
     title: "Not available in your language",
     detail:
-      "This phone can't recognise its language and region by itself, and Panehop never sends your voice to Apple or Google.",
+      "This phone can't recognise its language by itself, and Panehop never sends your voice to Apple or Google.",
     recoveryAction: "useServer",
   },
   recognizerDisabled: {
