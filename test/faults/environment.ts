@@ -1,3 +1,5 @@
+import { SOCKET_PATH } from "@/lib/protocol/routes";
+
 import { createFakePhone } from "../fakes/fake-phone";
 import { advanceUntilSettled } from "./clock";
 import { createKeyLog } from "./key-log";
@@ -27,12 +29,14 @@ export async function createEnvironment() {
     });
   }
 
-  function interceptFetch(input: Request, init: RequestInit) {
+  function interceptFetch(input: Request | string, init: RequestInit) {
+    const request = new Request(input, init);
     // Compression runs in the thread pool, which the simulated clock would outrun.
-    input.headers.set("Accept-Encoding", "identity");
-    const send = () => phone.adapters.fetch(input, init);
+    request.headers.set("Accept-Encoding", "identity");
+    const send = () => phone.adapters.fetch(request);
     const interceptor = Array.from(interceptors).at(-1);
-    return interceptor ? interceptor(send) : send();
+    // The socket's polling requests are subject to the link's faults only.
+    return interceptor && !request.url.includes(SOCKET_PATH) ? interceptor(send) : send();
   }
 
   function getProfile({ name }: SimulatedServer) {
