@@ -24,6 +24,7 @@ describe.each(ALL_SERVERS)("$name", ({ start }) => {
       version: expect.stringMatching(/^\d+\.\d+/),
       protocolVersion: PROTOCOL_VERSION,
       canTranscribe: expect.any(Boolean),
+      keepsRequestIds: expect.any(Boolean),
     });
   });
 

@@ -90,7 +90,7 @@ function createInitialRegistry() {
   return registry;
 }
 
-/** As with the tmux backend, the revision starts again and entries lose their `requestId`. */
+/** As on a server without `keepsRequestIds`, the revision starts again and entries lose their `requestId`. */
 function restoreRegistry(previous: SessionRegistry) {
   const registry = createSessionRegistry();
   const { projects, sessions } = previous.getProjectList();

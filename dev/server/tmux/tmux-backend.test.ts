@@ -147,6 +147,11 @@ describe("session management", () => {
     expect(session.id).toBe(id);
   });
 
+  test("reports that it keeps request ids", async () => {
+    const { api } = await servePane();
+    expect(await api.getHealth()).toMatchObject({ keepsRequestIds: true });
+  });
+
   test("ends only the pane of the session", async () => {
     const { api, tmux, paneId, sessionId } = await servePane();
     const otherPaneId = await tmux.run("split-window", "-t", paneId, "-P", "-F", "#{pane_id}");

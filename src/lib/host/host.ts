@@ -71,6 +71,7 @@ export function createHost(registry: SessionRegistry, backend: Backend): Host {
       version: backend.version,
       protocolVersion: PROTOCOL_VERSION,
       canTranscribe: backend.transcribeAudio !== undefined,
+      keepsRequestIds: backend.hasEarlierReply !== undefined,
     }),
     getProjects: async () => registry.getProjectList(),
     getAccounts: () => runRequest(() => backend.getAccounts()),

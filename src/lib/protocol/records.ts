@@ -8,6 +8,8 @@ export const healthSchema = z.object({
   version: z.string(),
   protocolVersion: z.int(),
   canTranscribe: z.boolean().default(false),
+  /** True if a repeated `requestId` is recognised after a restart too. */
+  keepsRequestIds: z.boolean().optional(),
 });
 
 export const projectSchema = z.object({

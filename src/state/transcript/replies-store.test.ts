@@ -182,6 +182,22 @@ describe("a retry on a server that has forgotten the requestId", () => {
   });
 });
 
+test("a retry is sent despite an old entry with its text if the server keeps its ids", async () => {
+  const fixture = (await createTranscriptFixture()).restart();
+  const { api, backend, replies } = fixture;
+  api.getHealth = async () => ({ ...(await backend.api.getHealth()), keepsRequestIds: true });
+  await fixture.connect();
+  backend.appendEntry(AGENT_ID, { role: "user", text: "yes" });
+  jest.spyOn(api, "sendReply").mockRejectedValueOnce(NETWORK_ERROR);
+  replies.sendReply(AGENT_ID, "yes");
+  await waitForState(replies, "failed");
+
+  replies.retryReply(replies.pending$.get()[0].requestId);
+  await waitForState(replies, "sent");
+
+  expect(await getDeliveredReplies(backend)).toEqual(["yes", "yes"]);
+});
+
 describe("a sent reply on a server that has forgotten the requestId", () => {
   /** Leaves one sent reply, "yes", that the agent has not logged, after an earlier "yes". */
   async function createSentReply() {

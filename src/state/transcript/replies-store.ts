@@ -32,7 +32,7 @@ export interface RepliesStore {
 }
 
 export function createRepliesStore(
-  { adapters, persistence, request, toasts }: ServerContext,
+  { adapters, connection, persistence, request, toasts }: ServerContext,
   projects: ProjectsStore,
   drafts: DraftsStore,
   getLastEntryId: (sessionId: string) => string | undefined,
@@ -80,8 +80,9 @@ export function createRepliesStore(
     setState(requestId, "sent");
   }
 
-  /** Repeating the `requestId` is not enough, because a restarted server may no longer have it. */
+  /** The search can mistake an older entry for the reply, so it is only for a server that needs it. */
   async function repostReply(reply: PendingReply): Promise<void> {
+    if (connection.getStatus().health?.keepsRequestIds) return postReply(reply);
     if (!(await request((api) => hasReplyArrived(api, reply)))) return postReply(reply);
     retainReplies(({ requestId }) => requestId !== reply.requestId);
     toasts.showToast(ALREADY_ARRIVED_MESSAGE);
