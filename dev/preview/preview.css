@@ -6,3 +6,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* In a browser LegendList clips each row to its own box, which hides a sliding row. A phone does not. */
+[style*="contain:"] {
+  contain: layout style !important;
+}

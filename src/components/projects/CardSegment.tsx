@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
+import Animated, { type CSSStyle } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 
 import { colors, radius } from "@/constants/theme";
@@ -7,13 +8,18 @@ import { colors, radius } from "@/constants/theme";
 interface CardSegmentProps {
   isFirst: boolean;
   isLast: boolean;
+  animation: CSSStyle<ViewStyle> | undefined;
   children: ReactNode;
 }
 
 /** One list row of a card. Consecutive segments join into one bordered card. */
-export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactNode {
+export function CardSegment({ isFirst, isLast, animation, children }: CardSegmentProps): ReactNode {
   return (
-    <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>{children}</View>
+    <Animated.View style={animation}>
+      <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
+        {children}
+      </View>
+    </Animated.View>
   );
 }
 

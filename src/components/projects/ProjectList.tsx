@@ -1,6 +1,6 @@
 import { useSelector } from "@legendapp/state/react";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useEffect, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -9,15 +9,15 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { playSelectionHaptic } from "@/components/ui/haptics";
 import { List } from "@/components/ui/list";
 import { Section } from "@/components/ui/section";
-import { durations, sizes, spacing } from "@/constants/theme";
+import { sizes, spacing } from "@/constants/theme";
 import { useServer } from "@/hooks/use-server";
 import { filterGroups, type ProjectGroup } from "@/lib/project-index";
 
 import { CardSegment } from "./CardSegment";
 import { createProjectRows, type ProjectListRow } from "./project-rows";
 import { ProjectRow } from "./ProjectRow";
-import { Reveal } from "./Reveal";
 import { SessionRow } from "./SessionRow";
+import { useToggleAnimation } from "./use-toggle-animation";
 import { WaitingSection } from "./WaitingSection";
 
 export function ProjectList({
@@ -37,20 +37,15 @@ export function ProjectList({
   const rows = isSearching
     ? createProjectRows(filterGroups(groups, query), [])
     : createProjectRows(groups, collapsedProjectIds);
-  const [toggledProjectId, setToggledProjectId] = useState<string>();
-
-  // Rows that scroll into view after the transition must not fade in.
-  useEffect(() => {
-    if (!toggledProjectId) return;
-    const timer = setTimeout(() => setToggledProjectId(undefined), 2 * durations.transitionMs);
-    return () => clearTimeout(timer);
-  }, [toggledProjectId]);
+  const { startAnimation, getRowAnimation } = useToggleAnimation();
 
   function toggleProject(projectId: string): void {
     // Search results are always expanded, so a toggle would only take effect after the search.
     if (isSearching) return;
     playSelectionHaptic();
-    setToggledProjectId(projectId);
+    const groupIndex = groups.findIndex(({ id }) => id === projectId);
+    const rowCount = groups[groupIndex]?.sessions.length ?? 0;
+    startAnimation(groupIndex, collapsedProjectIds.includes(projectId) ? rowCount : -rowCount);
     projects.toggleCollapsed(projectId);
   }
 
@@ -61,7 +56,11 @@ export function ProjectList({
 
   function renderRow({ item }: { item: ProjectListRow }): ReactNode {
     return (
-      <CardSegment isFirst={item.type === "project"} isLast={item.isLast}>
+      <CardSegment
+        animation={getRowAnimation(item)}
+        isFirst={item.type === "project"}
+        isLast={item.isLast}
+      >
         {item.type === "project" ? (
           <ProjectRow
             isExpanded={item.isExpanded}
@@ -69,9 +68,7 @@ export function ProjectList({
             projectId={item.projectId}
           />
         ) : (
-          <Reveal isActive={item.projectId === toggledProjectId}>
-            <SessionRow onOpenMenu={setMenuSessionId} sessionId={item.sessionId} />
-          </Reveal>
+          <SessionRow onOpenMenu={setMenuSessionId} sessionId={item.sessionId} />
         )}
       </CardSegment>
     );
@@ -91,7 +88,7 @@ export function ProjectList({
       <List
         data={rows}
         estimatedItemSize={sizes.row}
-        extraData={toggledProjectId}
+        extraData={getRowAnimation}
         getItemType={(row) => row.type}
         keyExtractor={(row) => row.key}
         ListHeaderComponent={isSearching ? undefined : ListHeader}
