@@ -3,7 +3,7 @@ import { useSelector } from "@legendapp/state/react";
 import { router } from "expo-router";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import Power from "lucide-react-native/icons/power";
-import { useRef, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { StyleSheet } from "react-native-unistyles";
@@ -52,6 +52,12 @@ export function TranscriptBody({
   const isSpaceLimited =
     useWindowDimensions().height < MIN_BANNER_WINDOW_HEIGHT && isKeyboardVisible;
   const listRef = useRef<LegendListRef>(null);
+  const [sendCount, setSendCount] = useState(0);
+
+  // The scroll waits for the render that adds the reply's row and empties the reply box.
+  useEffect(() => {
+    if (sendCount > 0) void listRef.current?.scrollToEnd({ animated: false });
+  }, [sendCount]);
 
   const replies = pendingReplies.filter((reply) => reply.sessionId === sessionId);
   const entryRows = getEntryRows(window?.entries ?? []);
@@ -98,7 +104,7 @@ export function TranscriptBody({
       <ReplyBox
         agentName={agentName}
         isEnded={isEnded}
-        onSend={() => void listRef.current?.scrollToEnd({ animated: false })}
+        onSend={() => setSendCount(sendCount + 1)}
         sessionId={sessionId}
       />
       <KeyboardSpacer />
