@@ -11,6 +11,7 @@ import { FormField } from "@/components/ui/form-field";
 import { FormLayout } from "@/components/ui/form-layout";
 import { IconButton } from "@/components/ui/icon-button";
 import { LeaveGuard } from "@/components/ui/leave-guard";
+import { useRouteParam } from "@/hooks/use-route-param";
 import { useStores } from "@/hooks/use-stores";
 import type { Profile } from "@/lib/profile";
 import { hasErrorCode } from "@/lib/protocol/api-error";
@@ -40,15 +41,17 @@ export function ServerForm({
   const { form, state, isDirty, isTokenRequired, testServer, saveServer, deleteServer } =
     useServerForm(profile);
   const [isTokenVisible, setIsTokenVisible] = useState(false);
+  const isTokenPrompt = useRouteParam("purpose") === "token";
   const isFinished = state.type === "saved" || state.type === "deleted";
   const isBusy = isFinished || ["testing", "saving", "deleting"].includes(state.type);
 
   // Navigation waits for the render that disables LeaveGuard.
   useEffect(() => {
-    if (state.type === "saved") router.dismissTo("/");
-    if (state.type === "deleted")
+    if (state.type === "saved" && isTokenPrompt) router.back();
+    else if (state.type === "saved") router.dismissTo("/");
+    else if (state.type === "deleted")
       router.dismissTo(profiles.getActiveProfile() ? "/servers" : "/welcome");
-  }, [profiles, state.type]);
+  }, [isTokenPrompt, profiles, state.type]);
 
   async function pasteToken(): Promise<void> {
     const text = (await adapters.clipboard.getText()).trim();

@@ -3,7 +3,7 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import type { Action } from "@/components/ui/banner";
 import type { IconSource } from "@/components/ui/icon";
 
-import { openServerEditor } from "./server-editor-route";
+import { openTokenPrompt } from "./server-editor-route";
 
 interface TokenRejection {
   icon: IconSource;
@@ -18,6 +18,6 @@ export function describeTokenRejection(profileId: string): TokenRejection {
     icon: KeyRound,
     title: "Token rejected",
     detail: "Enter a new one to reconnect.",
-    action: { label: "Enter token", onPress: () => openServerEditor(profileId) },
+    action: { label: "Enter token", onPress: () => openTokenPrompt(profileId) },
   };
 }

@@ -100,13 +100,19 @@ export function createServersStore({
     const id = previous?.id ?? createUuid();
     const profile = { id, name, baseUrl, keychainKey: `token.${id}` };
     if (token !== "") await keychain.setToken(profile.keychainKey, token).catch(throwKeychainError);
+    // A new token for the same address keeps the store, and with it a terminal's queued keys.
+    const keptServer = previous?.baseUrl === baseUrl ? getServer(id) : undefined;
+    keptServer?.connection.stop();
     batch(() => {
-      closeServer(id);
       if (previous) profiles.updateProfile(id, profile);
       else profiles.addProfile(profile);
-      servers$.set([...servers$.peek(), openServer(profile)]);
+      if (!keptServer) {
+        closeServer(id);
+        servers$.set([...servers$.peek(), openServer(profile)]);
+      }
       profiles.setActiveProfile(id);
     });
+    keptServer?.connection.start();
   }
 
   async function deleteServer({ id, keychainKey }: Profile): Promise<void> {
