@@ -115,7 +115,8 @@ test("offers a plain terminal on a server without agent types", async () => {
   await pressButton("New session in payments-api");
 
   expect(await screen.findByText(/^This server has no agents/)).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: TERMINAL_LABEL })).toBeEnabled();
+  expect(screen.getByRole("button", { name: "Open a plain terminal" })).toBeEnabled();
+  expect(screen.queryByRole("button", { name: "Create" })).not.toBeOnTheScreen();
 });
 
 test("normalises the whitespace of a pasted title and prompt", async () => {

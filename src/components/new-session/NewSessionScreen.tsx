@@ -1,3 +1,4 @@
+import { useSelector } from "@legendapp/state/react";
 import CircleX from "lucide-react-native/icons/circle-x";
 import FolderX from "lucide-react-native/icons/folder-x";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
@@ -26,6 +27,7 @@ export function NewSessionScreen(): ReactNode {
   const projectId = useRouteParam("projectId") ?? "";
   const projectName = useProjectName(projectId);
   const isConnected = useIsConnected();
+  const isTerminalOnly = useSelector(() => accounts.list$.get()?.agentTypes.length === 0);
   const openSession = useOpenSession();
   const form = useNewSessionForm(projectId);
   const { state, values } = form;
@@ -35,6 +37,8 @@ export function NewSessionScreen(): ReactNode {
   const isBusy = state.type === "creating" || state.type === "created";
   const canCreate = isConnected && projectName !== undefined && !isBusy;
   const hasPrompt = values.firstPrompt.trim() !== "";
+  // A prompt that was typed while the agents were loading stays in view.
+  const hasPromptField = !isTerminalOnly || hasPrompt;
 
   // The usage beside each account decides the choice, so it must be current.
   useEffect(() => void accounts.refresh(), [accounts]);
@@ -70,18 +74,20 @@ export function NewSessionScreen(): ReactNode {
               <Banner {...describeError(state.error)} icon={CircleX} tone="danger" />
             )}
             <ButtonStack>
-              <Button
-                isDisabled={!(canCreate && form.hasAccount) && creatingKind !== "agent"}
-                isLoading={creatingKind === "agent"}
-                label="Create"
-                onPress={() => form.createSession("agent")}
-              />
+              {!isTerminalOnly && (
+                <Button
+                  isDisabled={!(canCreate && form.hasAccount) && creatingKind !== "agent"}
+                  isLoading={creatingKind === "agent"}
+                  label="Create"
+                  onPress={() => form.createSession("agent")}
+                />
+              )}
               <Button
                 isDisabled={!canCreate && creatingKind !== "terminal"}
                 isLoading={creatingKind === "terminal"}
-                label="Open a plain terminal instead"
+                label={isTerminalOnly ? "Open a plain terminal" : "Open a plain terminal instead"}
                 onPress={hasPrompt ? () => setIsTerminalRequested(true) : createTerminal}
-                variant="plainMuted"
+                variant={isTerminalOnly ? "primary" : "plainMuted"}
               />
             </ButtonStack>
           </>
@@ -101,17 +107,19 @@ export function NewSessionScreen(): ReactNode {
           name="title"
           onSubmitEditing={form.focusFirstPrompt}
           placeholder="What is it about?"
-          returnKeyType="next"
-          submitBehavior="submit"
+          returnKeyType={hasPromptField ? "next" : "done"}
+          submitBehavior={hasPromptField ? "submit" : "blurAndSubmit"}
         />
-        <FormField
-          control={form.control}
-          editable={!isBusy}
-          label="First prompt (optional)"
-          multiline
-          name="firstPrompt"
-          placeholder="What should it start on?"
-        />
+        {hasPromptField && (
+          <FormField
+            control={form.control}
+            editable={!isBusy}
+            label="First prompt (optional)"
+            multiline
+            name="firstPrompt"
+            placeholder="What should it start on?"
+          />
+        )}
       </FormLayout>
       <LeaveGuard
         detail={
