@@ -95,7 +95,7 @@ describe("Needs you", () => {
 
     await screen.findByRole("tab", { name: "Projects, 2 waiting" });
     const rows = screen.getAllByRole("button", { name: /^Needs you: / });
-    expect(within(rows[0]).getByText(/^workstation · .*db:migrate/)).toBeOnTheScreen();
+    expect(within(rows[0]).getByText(/^\u200eworkstation · .*db:migrate/)).toBeOnTheScreen();
     expect(within(rows[1]).getByText("Deploy")).toBeOnTheScreen();
   });
 

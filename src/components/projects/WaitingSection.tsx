@@ -20,6 +20,8 @@ import type { WaitingSession } from "@/state/server/waiting-sessions";
 const INITIAL_ROW_COUNT = 4;
 /** A detail can be a whole diff, and a screen reader reads all of the row's label. */
 const MAX_DETAIL_LENGTH = 200;
+/** Keeps a right-to-left server name from reversing the whole line. */
+const LEFT_TO_RIGHT_MARK = "\u200e";
 
 /** The sessions of all profiles that need input. It renders nothing if there is none. */
 export function WaitingSection({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
@@ -79,7 +81,7 @@ function WaitingRow({ profileId, session }: WaitingSession): ReactNode {
           </Text>
         </View>
         <Text color="textSecondary" numberOfLines={2} variant="caption">
-          {summary}
+          {isActiveServer ? summary : LEFT_TO_RIGHT_MARK + summary}
         </Text>
       </View>
       <Icon color="textSecondary" source={ChevronRight} />
