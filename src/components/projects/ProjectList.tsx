@@ -11,6 +11,7 @@ import { List } from "@/components/ui/list";
 import { Section } from "@/components/ui/section";
 import { sizes, spacing } from "@/constants/theme";
 import { useServer } from "@/hooks/use-server";
+import { useStores } from "@/hooks/use-stores";
 import { filterGroups, type ProjectGroup } from "@/lib/project-index";
 
 import { CardSegment } from "./CardSegment";
@@ -18,7 +19,7 @@ import { createProjectRows, type ProjectListRow } from "./project-rows";
 import { ProjectRow } from "./ProjectRow";
 import { SessionRow } from "./SessionRow";
 import { useToggleAnimation } from "./use-toggle-animation";
-import { WaitingSection } from "./WaitingSection";
+import { estimateWaitingSectionHeight, WaitingSection } from "./WaitingSection";
 
 export function ProjectList({
   groups,
@@ -32,6 +33,11 @@ export function ProjectList({
   const [menuSessionId, setMenuSessionId] = useState<string>();
   const menuSession = useSelector(
     () => menuSessionId && projects.index$.get()?.sessions.get(menuSessionId),
+  );
+  const { waitingSessions$ } = useStores();
+  // The estimate keeps the first render from mounting rows that the header pushes off the screen.
+  const [headerHeight] = useState(() =>
+    estimateWaitingSectionHeight(waitingSessions$.peek().length),
   );
   const isSearching = query.trim() !== "";
   const rows = isSearching
@@ -87,6 +93,7 @@ export function ProjectList({
     <>
       <List
         data={rows}
+        estimatedHeaderSize={isSearching ? 0 : headerHeight}
         estimatedItemSize={sizes.row}
         extraData={getRowAnimation}
         getItemType={(row) => row.type}

@@ -18,6 +18,7 @@ import { formatElapsedTime } from "@/lib/format";
 import type { WaitingSession } from "@/state/server/waiting-sessions";
 
 const INITIAL_ROW_COUNT = 4;
+const ESTIMATED_ROW_HEIGHT = 80;
 /** A detail can be a whole diff, and a screen reader reads all of the row's label. */
 const MAX_DETAIL_LENGTH = 200;
 /** Keeps a right-to-left server name from reversing the whole line. */
@@ -47,6 +48,11 @@ export function WaitingSection({ style }: { style?: StyleProp<ViewStyle> }): Rea
       </Section>
     </View>
   );
+}
+
+/** Returns the approximate height of the section when it mounts. */
+export function estimateWaitingSectionHeight(sessionCount: number): number {
+  return Math.min(sessionCount, INITIAL_ROW_COUNT) * ESTIMATED_ROW_HEIGHT;
 }
 
 function WaitingRow({ profileId, session }: WaitingSession): ReactNode {

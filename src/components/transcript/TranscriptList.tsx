@@ -43,6 +43,7 @@ export function TranscriptList({
   const { expandedKeys, toggleRow, handleRowResize } = useExpandedRows(listRef);
   const [linkUrl, setLinkUrl] = useState<string>();
   const [isNearEnd, setIsNearEnd] = useState(true);
+  const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(
     () => listRef.current?.getState().listen("isWithinMaintainScrollAtEndThreshold", setIsNearEnd),
@@ -94,7 +95,8 @@ export function TranscriptList({
         alignItemsAtEnd
         contentContainerStyle={CONTENT_STYLE}
         data={rows}
-        estimatedItemSize={72}
+        drawDistance={isLoaded ? undefined : INITIAL_DRAW_DISTANCE}
+        estimatedItemSize={100}
         extraData={renderRow}
         getItemType={(row) => row.type}
         initialScrollAtEnd
@@ -105,6 +107,7 @@ export function TranscriptList({
         maintainScrollAtEndThreshold={END_THRESHOLD}
         maintainVisibleContentPosition
         onItemSizeChanged={handleRowResize}
+        onLoad={() => setIsLoaded(true)}
         onStartReached={isConnected ? transcript.loadOlderPage : undefined}
         onStartReachedThreshold={1}
         recycleItems
@@ -124,6 +127,8 @@ export function TranscriptList({
   );
 }
 
+/** A list that opens at its end otherwise mounts its off-screen rows before it shows any row. */
+const INITIAL_DRAW_DISTANCE = 60;
 /** The list follows new rows while its end is within this fraction of the viewport height. */
 const END_THRESHOLD = 0.1;
 const MAINTAIN_SCROLL_AT_END = {

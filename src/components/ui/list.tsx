@@ -6,7 +6,12 @@ import { colors, spacing } from "@/constants/theme";
 
 type ListProps<Item> = Pick<
   LegendListProps<Item>,
-  "estimatedItemSize" | "extraData" | "getItemType" | "keyExtractor" | "ListHeaderComponent"
+  | "estimatedHeaderSize"
+  | "estimatedItemSize"
+  | "extraData"
+  | "getItemType"
+  | "keyExtractor"
+  | "ListHeaderComponent"
 > & {
   data: readonly Item[];
   renderItem: (info: { item: Item }) => ReactNode;
