@@ -8,6 +8,7 @@ import { createRuntime } from "@/state/runtime";
 
 import { PhoneFrame } from "./PhoneFrame";
 import { createPreviewAdapters } from "./preview-adapters";
+import { addTableTabStops } from "./preview-table-focus";
 import { PreviewHomeScreen } from "./PreviewHomeScreen";
 
 document.documentElement.style.background = colors.background;
@@ -20,6 +21,7 @@ const isDesktopWindow =
 if (isDesktopWindow) {
   registerRootComponent(PhoneFrame);
 } else {
+  addTableTabStops();
   const runtime = createRuntime(createPreviewAdapters());
   registerRootComponent(() => (
     <>

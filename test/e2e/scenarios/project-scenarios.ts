@@ -73,6 +73,24 @@ export const PROJECT_SCENARIOS: Scenario[] = [
     },
   },
   {
+    title: "many accounts, and no agents",
+    async run({ page, server, captureScene }) {
+      for (let index = 1; index <= 10; index++) {
+        const account = { id: `team-${index}`, label: `Team ${index}`, windows: [] };
+        server.addAccount({ ...account, agentType: "codex" });
+      }
+      await launchWithServer(page, server);
+      await getButton(page, "New session in payments-api").click();
+      await page.getByRole("radio", { name: "Codex" }).click();
+      await captureScene("new-session-many-accounts", /^Show more/);
+      await getButton(page, "Close").click();
+      server.api.getAgentTypes = async () => [];
+      await page.reload();
+      await getButton(page, "New session in payments-api").click();
+      await captureScene("new-session-no-agents", /^This server has no agents/);
+    },
+  },
+  {
     title: "first load of the projects",
     async run({ page, server, captureScene }) {
       const failRequests = await holdFailingRequests(page, `${server.url}/projects`);
