@@ -1,6 +1,8 @@
 import { EventEmitter } from "node:events";
 
+import { startTestTmux } from "../../../test/support/tmux/tmux-backend";
 import { attachControlClient } from "./control-client";
+import { createTmuxCli } from "./tmux-cli";
 
 /** A scripted process stands in for tmux, which falls behind only under load. */
 async function attachToScriptedTmux() {
@@ -9,7 +11,8 @@ async function attachToScriptedTmux() {
     stdout: new EventEmitter(),
   });
   const lateFlags: boolean[] = [];
-  const attachment = attachControlClient({ spawnClient: () => child } as never, "$0", {
+  const tmux = { spawnClient: () => child, runExclusive: (task) => task() };
+  const attachment = attachControlClient(tmux as never, "$0", {
     onOutput: (_paneId, _data, isLate) => lateFlags.push(isLate),
     onNotification() {},
     onExit() {},
@@ -52,4 +55,21 @@ test("answers the next request after an error cancels the rest of a command line
 
   await expect(failed).rejects.toThrow("can't find pane");
   await expect(next).resolves.toEqual([["%0"]]);
+});
+
+test("does not crash tmux by connecting a client while another one detaches", async () => {
+  const server = await startTestTmux();
+  const paneId = await server.createSession();
+  const tmux = createTmuxCli(server.socketPath);
+  const listener = { onOutput() {}, onNotification() {}, onExit() {} };
+
+  let client = await attachControlClient(tmux, "$0", listener);
+  for (let index = 0; index < 100; index++) {
+    const attachment = attachControlClient(tmux, "$0", listener);
+    client.close();
+    client = await attachment;
+  }
+  client.close();
+
+  expect(await server.capturePane(paneId)).toContain("$");
 });

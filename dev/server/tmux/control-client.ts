@@ -1,3 +1,5 @@
+import { setTimeout as delay } from "node:timers/promises";
+
 import { createControlParser, type ControlMessage } from "./control-parser";
 import type { TmuxCli, TmuxCommand } from "./tmux-cli";
 
@@ -15,6 +17,8 @@ export interface ControlClient {
    * `onReplies` receives them synchronously, before any later output reaches the listener.
    */
   run(commands: TmuxCommand[], onReplies?: (replies: string[][]) => void): Promise<string[][]>;
+  /** For commands that cause a notification. They are sent while no control client is connecting. */
+  runExclusive(commands: TmuxCommand[]): Promise<string[][]>;
   close(): void;
 }
 
@@ -37,6 +41,8 @@ const MAX_AGE_MS = 2000;
 const MAX_AGE_BEFORE_REPLY_MS = 20;
 /** tmux sends a backlog in long lines. A short one is old only because the machine is busy. */
 const MIN_BACKLOG_BYTES = 512;
+/** A client that does not exit blocks `runExclusive` for this long. */
+const EXIT_TIMEOUT_MS = 2000;
 
 /** Attaches a control-mode client that does not affect any window's size until it sets one. */
 export function attachControlClient(
@@ -44,8 +50,17 @@ export function attachControlClient(
   tmuxSessionId: string,
   listener: ControlListener,
 ): Promise<ControlClient> {
+  return tmux.runExclusive(() => startControlClient(tmux, tmuxSessionId, listener));
+}
+
+function startControlClient(
+  tmux: TmuxCli,
+  tmuxSessionId: string,
+  listener: ControlListener,
+): Promise<ControlClient> {
   const flags = `pause-after=${PAUSE_AFTER_SECONDS}`;
   const child = tmux.spawnClient(["-C", "attach-session", "-E", "-f", flags, "-t", tmuxSessionId]);
+  const exit = new Promise((resolve) => child.on("close", resolve));
   const requests: PendingRequest[] = [];
   let state: "attaching" | "attached" | "closed" = "attaching";
 
@@ -57,10 +72,18 @@ export function attachControlClient(
         requests.push({ commandCount: commands.length, replies: [], onReplies, resolve, reject });
         child.stdin.write(`${line}\n`);
       }),
+    async runExclusive(commands) {
+      // tmux reads the line before it accepts another client, so the queue need not await the reply.
+      const { replies } = await tmux.runExclusive(async () => ({ replies: client.run(commands) }));
+      return replies;
+    },
     close() {
       state = "closed";
-      // tmux detaches the client at end of input, once its remaining output has been read.
-      child.stdin.end();
+      void tmux.runExclusive(() => {
+        // tmux detaches the client at end of input, once its remaining output has been read.
+        child.stdin.end();
+        return Promise.race([exit, delay(EXIT_TIMEOUT_MS, undefined, { ref: false })]);
+      });
     },
   };
 

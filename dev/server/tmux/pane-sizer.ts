@@ -32,8 +32,8 @@ export function createPaneSizer(client: ControlClient, paneId: string): PaneSize
   /** The split before the zoom. tmux does not keep its proportions through a resize. */
   let split: { window: WindowState; layout: string } | undefined;
 
-  async function runAndGetWindow(commands: TmuxCommand[]): Promise<WindowState> {
-    const replies = await client.run([...commands, WINDOW_FORMAT.getCommand(paneId)]);
+  async function runAndGetWindow(commands: TmuxCommand[], run = client.run): Promise<WindowState> {
+    const replies = await run([...commands, WINDOW_FORMAT.getCommand(paneId)]);
     return WINDOW_FORMAT.parse(replies.at(-1)?.[0]);
   }
 
@@ -46,14 +46,15 @@ export function createPaneSizer(client: ControlClient, paneId: string): PaneSize
       ]);
       split = { window, layout: reply?.[0] ?? "" };
     }
-    takenWindow = await runAndGetWindow([
+    const commands = [
       getSizeCommand(size),
       // Makes this the window's latest client. The size applies at the next refresh-client.
       ["switch-client", "-E", "-Z", "-t", paneId],
       ...(needsZoom ? [["resize-pane", "-Z", "-t", paneId]] : []),
       ["refresh-client", "-f", "!ignore-size"],
       getSizeCommand(size),
-    ]);
+    ];
+    takenWindow = await runAndGetWindow(commands, client.runExclusive);
   }
 
   async function releaseSize(): Promise<void> {
