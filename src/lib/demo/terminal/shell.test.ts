@@ -6,8 +6,9 @@ import { createShell } from "./shell";
 const PROMPT = "~/payments-api main $ ";
 const [UP, DOWN, RIGHT, LEFT] = ["\x1b[A", "\x1b[B", "\x1b[C", "\x1b[D"];
 
-function startShell({ isAnimated = false } = {}) {
+function startShell({ isAnimated = false, columnCount = 80 } = {}) {
   const screen = createScreen();
+  screen.setSize({ columnCount, rowCount: 24 });
   const shell = createShell(screen, { repository: PAYMENTS_API, isAnimated, initialCommands: [] });
   return {
     type: (keys: string) => shell.writeInput("keys", keys),
@@ -70,7 +71,8 @@ describe("commands", () => {
     ["echo $((6*7))", ["42"]],
     [`echo "a  $USER" '$USER | x'`, ["a  dev $USER | x"]],
     ["  Echo   spaced  ", ["spaced"]],
-    ["ls src", ["queue  webhooks"]],
+    ["ls src", ["queue     webhooks"]],
+    ["ls src | wc -l", ["2"]],
     ["ls missing", ["ls: missing: No such file or directory"]],
     ["cd src/queue && cd .. && pwd", ["/home/dev/payments-api/src"]],
     ["cd README.md", ["cd: README.md: No such directory"]],
@@ -90,6 +92,18 @@ describe("commands", () => {
     shell.type(`${command}\r`);
 
     expect(shell.getLines().slice(1, -1)).toEqual(expectedOutput);
+  });
+
+  test("ls starts a new row instead of splitting a name", () => {
+    const shell = startShell({ columnCount: 30 });
+
+    shell.type("ls\r");
+
+    expect(shell.getLines().slice(1, -1)).toEqual([
+      "CHANGELOG.md  README.md",
+      "compose.yaml  package.json",
+      "src",
+    ]);
   });
 
   test("clear leaves only the prompt", () => {
