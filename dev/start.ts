@@ -1,6 +1,5 @@
 import { spawn, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
-import { connect } from "node:net";
 import { setTimeout as delay } from "node:timers/promises";
 
 import { getPortPromise } from "portfinder";
@@ -11,7 +10,7 @@ import { USAGE } from "./server/options";
 import { TEST_TOKEN } from "./server/test-token";
 
 const DEFAULT_PREVIEW_PORT = 8081;
-const PORT_POLL_INTERVAL_MS = 200;
+const STATUS_POLL_INTERVAL_MS = 200;
 
 /** Runs the dev server and the preview until either Ctrl-C or the end of the preview. */
 async function startDevelopment(argv: string[]): Promise<void> {
@@ -38,7 +37,7 @@ async function startDevelopment(argv: string[]): Promise<void> {
 
   const exited = once(preview, "exit");
   // Expo takes seconds to start, during which a browser would report the URL as unreachable.
-  if (await waitUntilListening(preview, port)) {
+  if (await waitUntilServing(preview, port)) {
     console.log(
       `\nPreview         http://localhost:${port}${fragment}\n${formatServerInfo(server)}\n`,
     );
@@ -48,17 +47,12 @@ async function startDevelopment(argv: string[]): Promise<void> {
   process.exitCode = preview.exitCode ?? 0;
 }
 
-/** Resolves to false if `preview` exits before `port` accepts a connection. */
-async function waitUntilListening(preview: ChildProcess, port: number): Promise<boolean> {
+/** Resolves to false if `preview` exits first. An open port is not enough: Expo probes it at startup. */
+async function waitUntilServing(preview: ChildProcess, port: number): Promise<boolean> {
   while (preview.exitCode === null && preview.signalCode === null) {
-    const socket = connect(port, "localhost");
-    try {
-      await once(socket, "connect");
-      socket.end();
-      return true;
-    } catch {
-      await delay(PORT_POLL_INTERVAL_MS);
-    }
+    const response = await fetch(`http://localhost:${port}/status`).catch(() => undefined);
+    if (response?.ok) return true;
+    await delay(STATUS_POLL_INTERVAL_MS);
   }
   return false;
 }
