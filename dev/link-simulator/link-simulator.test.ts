@@ -2,26 +2,22 @@ import { createSocket } from "node:dgram";
 import { once } from "node:events";
 import { connect, createServer } from "node:net";
 
+import { addCleanup } from "../../test/support/cleanup";
 import { startLinkSimulator } from "./link-simulator";
-
-const cleanups = [];
-afterEach(async () => {
-  for (const cleanUp of cleanups.splice(0).reverse()) await cleanUp();
-});
 
 async function startLink(port) {
   const link = await startLinkSimulator(port);
-  cleanups.push(link.close);
+  addCleanup(link.close);
   return link;
 }
 
 async function connectToTcpEchoServer() {
   const server = createServer((socket) => socket.on("error", () => {}).pipe(socket));
   await once(server.listen(0, "127.0.0.1"), "listening");
-  cleanups.push(() => once(server.close(), "close"));
+  addCleanup(() => once(server.close(), "close"));
   const link = await startLink(server.address().port);
   const client = connect(link.tcpPort, "127.0.0.1").on("error", () => {});
-  cleanups.push(() => client.destroy());
+  addCleanup(() => client.destroy());
   return { link, client };
 }
 
@@ -32,10 +28,8 @@ async function connectToUdpServer() {
   );
   await once(server.bind(0, "127.0.0.1"), "listening");
   const client = createSocket("udp4").bind(0, "127.0.0.1");
-  cleanups.push(
-    () => server.close(),
-    () => client.close(),
-  );
+  addCleanup(() => server.close());
+  addCleanup(() => client.close());
   const link = await startLink(server.address().port);
   async function getSourcePort() {
     client.send("ping", link.udpPort, "127.0.0.1");

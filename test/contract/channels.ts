@@ -2,8 +2,9 @@ import type { ServerEvent } from "@/lib/protocol/events";
 import type { ServerApi } from "@/lib/protocol/server-api";
 import type { TerminalAttachRequest, TerminalFrame } from "@/lib/protocol/terminal";
 
+import { addCleanup } from "../support/cleanup";
 import { waitUntil } from "../support/wait-until";
-import { addCleanup, type ContractServer } from "./servers";
+import type { ContractServer } from "./servers";
 
 /** Resolves to an open channel that records its events. */
 export async function openChannel(api: ServerApi) {

@@ -5,6 +5,7 @@ import type { ServerApi } from "@/lib/protocol/server-api";
 import { startServer } from "../../dev/server/server";
 import { TEST_TOKEN } from "../../dev/server/test-token";
 import { createTmuxBackend } from "../../dev/server/tmux/tmux-backend";
+import { addCleanup } from "../support/cleanup";
 import { startTmux } from "../support/tmux/tmux";
 
 /** A server under test, with one project that has a terminal session at a shell prompt. */
@@ -20,16 +21,6 @@ export interface ScriptedServer extends ContractServer {
 }
 
 export const AGENT_ID = "agent";
-
-const cleanups: (() => unknown)[] = [];
-
-afterEach(async () => {
-  for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
-});
-
-export function addCleanup(cleanup: () => unknown) {
-  cleanups.push(cleanup);
-}
 
 async function startDemo(options?: DemoServerOptions): Promise<ScriptedServer> {
   const demo = createDemoServer({ isAutoplayEnabled: false, hasSampleData: false, ...options });

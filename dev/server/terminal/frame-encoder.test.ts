@@ -21,7 +21,7 @@ test.each([true, false])(
         const decodedFrames = frames.map((data) => decode(encode(data)));
         return frames.every((data, index) => Buffer.compare(data, decodedFrames[index]) === 0);
       }),
-      { seed: 1, numRuns: 100 },
+      { numRuns: 100 },
     );
   },
 );

@@ -24,6 +24,6 @@ test("is open whenever no acknowledgement is outstanding", () => {
         return window.isOpen();
       });
     }),
-    { seed: 1, numRuns: 300 },
+    { numRuns: 300 },
   );
 });

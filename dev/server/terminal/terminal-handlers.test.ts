@@ -6,17 +6,13 @@ import { createDemoServer } from "@/lib/demo/demo-server";
 import { MAX_TEXT_BYTES } from "@/lib/protocol/limits";
 import { createTerminalLink } from "@/lib/terminal/link/terminal-link";
 
+import { addCleanup } from "../../../test/support/cleanup";
 import { waitUntil } from "../../../test/support/wait-until";
 import { startLinkSimulator } from "../../link-simulator/link-simulator";
 import { startServer } from "../server";
 import { TEST_TOKEN } from "../test-token";
 
 const SIZE = { columnCount: 50, rowCount: 40 };
-
-const cleanups = [];
-afterEach(async () => {
-  for (const cleanUp of cleanups.splice(0).reverse()) await cleanUp();
-});
 
 async function startDemoServer() {
   const demo = createDemoServer({ isAutoplayEnabled: false, hasSampleData: false });
@@ -25,7 +21,8 @@ async function startDemoServer() {
     demo.addSession({ id, projectId: "project", kind: "terminal", title: id });
   }
   const server = await startServer({ api: demo.api, token: TEST_TOKEN, port: 0 });
-  cleanups.push(demo.close, server.close);
+  addCleanup(demo.close);
+  addCleanup(server.close);
   return { demo, url: server.url };
 }
 
@@ -37,7 +34,8 @@ describe("with the app's client", () => {
     const connection = createConnection(
       createNetworkServerApi({ baseUrl: simulator.url, getToken, fetch, onInvalidRecord() {} }),
     );
-    cleanups.push(simulator.close, connection.stop);
+    addCleanup(simulator.close);
+    addCleanup(connection.stop);
     connection.start();
 
     async function openTerminal(sessionId) {
@@ -49,7 +47,7 @@ describe("with the app's client", () => {
         onFrame: async (frame) => void frames.push(frame),
         onInputLost() {},
       });
-      cleanups.push(link.detach);
+      addCleanup(link.detach);
       link.attach(SIZE);
       await waitUntil(() => expect(frames).not.toEqual([]));
       const getText = () => Buffer.concat(frames.map(({ data }) => data)).toString();
@@ -138,7 +136,7 @@ describe("with a plain Socket.IO client", () => {
   async function connect(terminal) {
     const { demo, url } = await startDemoServer();
     const socket = io(url, { auth: { token: TEST_TOKEN, terminal }, forceNew: true });
-    cleanups.push(() => socket.disconnect());
+    addCleanup(() => socket.disconnect());
     const receive = (event) => new Promise((resolve) => socket.once(event, resolve));
     return { demo, socket, receive };
   }

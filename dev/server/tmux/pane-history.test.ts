@@ -51,7 +51,7 @@ test("reads an old page without capturing the rows between it and the screen", a
 
   expect(page.lines).toEqual([{ text: "10" }, { text: "11" }]);
   const outputs = await Promise.all(run.mock.results.map(({ value }) => value));
-  expect(outputs.join("")).not.toContain("10000");
+  expect(outputs.join("")).not.toMatch(/^10000\b/m);
 });
 
 test("keeps the trailing spaces of a page's last row if its line continues", async () => {

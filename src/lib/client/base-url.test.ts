@@ -92,7 +92,7 @@ test.each([
 });
 
 describe("properties", () => {
-  const parameters = { seed: 1, numRuns: 500 };
+  const parameters = { numRuns: 500 };
   const address = fc.oneof(
     fc.webUrl({ authoritySettings: { withIPv4: true, withIPv6: true, withPort: true } }),
     fc.domain(),

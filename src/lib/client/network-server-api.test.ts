@@ -5,6 +5,7 @@ import { inspect } from "node:util";
 import { Server } from "socket.io";
 
 import { openChannel } from "../../../test/contract/channels";
+import { addCleanup } from "../../../test/support/cleanup";
 import { testConnection } from "./connection-test";
 import { REQUEST_TIMEOUT_MS } from "./http-client";
 import { createNetworkServerApi } from "./network-server-api";
@@ -13,11 +14,7 @@ const TOKEN = "s3cret-token";
 const HEALTH = { version: "1.2.3", protocolVersion: 1, canTranscribe: false };
 const PROJECT = { id: "project", name: "Project", sessionCount: 0, agentCount: 0 };
 
-const cleanups = [];
-afterEach(async () => {
-  jest.useRealTimers();
-  for (const cleanUp of cleanups.splice(0).reverse()) await cleanUp();
-});
+afterEach(() => jest.useRealTimers());
 
 /** Answers every HTTP request in the same way, and serves a socket only at `socketPath`. */
 async function startStub({ status = 200, headers = {}, body = HEALTH, socketPath } = {}) {
@@ -28,7 +25,7 @@ async function startStub({ status = 200, headers = {}, body = HEALTH, socketPath
   });
   const io = socketPath ? new Server(httpServer, { path: socketPath }) : undefined;
   await once(httpServer.listen(0, "127.0.0.1"), "listening");
-  cleanups.push(async () => {
+  addCleanup(async () => {
     httpServer.closeAllConnections();
     await (io ? io.close() : once(httpServer.close(), "close"));
   });
@@ -256,7 +253,7 @@ describe("a newer server", () => {
 
     const event = await new Promise((onEvent, onClose) => {
       const api = createApi(url, { onInvalidRecord });
-      cleanups.push(api.openChannel({ onOpen() {}, onEvent, onClose }).close);
+      addCleanup(api.openChannel({ onOpen() {}, onEvent, onClose }).close);
     });
 
     expect(event).toEqual({ type: "project:updated", revision: 2, project: PROJECT });

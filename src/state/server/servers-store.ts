@@ -20,7 +20,7 @@ export type ServerApiFactory = (
 export class KeychainError extends Error {}
 
 export interface ServersStore {
-  /** One store for each profile. A store is replaced when its address or token changes. */
+  /** One store for each profile. A store is replaced when its address changes. */
   servers$: ReadonlyValue<ServerStore[]>;
   /** Tracked. */
   getServer: (profileId: string | undefined) => ServerStore | undefined;

@@ -327,7 +327,7 @@ describe("input", () => {
         expect(getReceivedInput(server)).toBe(acceptedInput);
         expect(onInputLost).not.toHaveBeenCalled();
       }),
-      { seed: 1, numRuns: 150 },
+      { numRuns: 150 },
     );
   });
 });

@@ -260,7 +260,7 @@ describe("with any order of typing, execution and delivery", () => {
         return true;
       },
     );
-    fc.assert(property, { seed: 6, numRuns: 500, endOnFailure: true });
+    fc.assert(property, { numRuns: 500, endOnFailure: true });
     expect(predictionCount).toBeGreaterThan(300);
   });
 });
