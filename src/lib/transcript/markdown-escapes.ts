@@ -2,13 +2,17 @@ const LIST_MARKER = String.raw`(?:[-*+]|\d{1,9}[.)]) +`;
 const FENCED_CODE = String.raw`^[ \t>]*(?:${LIST_MARKER})?(\`{3,}(?=[^\`\n]*$)|~{3,})[^]*?(?:^[ \t>]*\1[\`~]*[ \t]*$|(?![^]))`;
 const INDENTED_CODE = String.raw`^(?: {4}|\t)(?![ \t]*${LIST_MARKER}).*`;
 const CODE_SPAN = String.raw`(?<!\`)(\`+)(?!\`)(?:(?!\n\n)[^])*?(?<!\`)\2(?!\`)`;
+const CODE = `${FENCED_CODE}|${INDENTED_CODE}|${CODE_SPAN}`;
 const HTML_BLOCK_START = String.raw`^[ \t>]*(?:${LIST_MARKER})?<(?=[!?]|/?[a-z][a-z\d-]*(?:[\s/>]|$))`;
 const SPOILER_DELIMITER = String.raw`(?<!\\)\|\|`;
+const IMAGE = String.raw`(?<!\\)!\[([^[\]\n]*)\](\([^()\n]*\))`;
+const STANDALONE_IMAGE = String.raw`^!\[[^[\]\n]*\]\([^()\n]*\)[ \t]*$`;
 
 /** Code comes first, so that no syntax inside it is matched. */
-const SYNTAX_PATTERN = new RegExp(
-  `${FENCED_CODE}|${INDENTED_CODE}|${CODE_SPAN}|(${HTML_BLOCK_START}|${SPOILER_DELIMITER})`,
-  "gim",
+const SYNTAX_PATTERN = new RegExp(`${CODE}|(${HTML_BLOCK_START}|${SPOILER_DELIMITER})`, "gim");
+const INLINE_IMAGE_PATTERN = new RegExp(
+  String.raw`${CODE}|${STANDALONE_IMAGE}|(\[)?${IMAGE}`,
+  "gm",
 );
 
 /** A private-use character. */
@@ -20,7 +24,7 @@ const TAB_PLACEHOLDER = "\uE009";
  * tabs that indent code into spaces. Only a top-level fence reaches `restoreTabs` on every platform.
  */
 export function escapeMarkdown(markdown: string): string {
-  return markdown.replace(
+  return replaceInlineImages(markdown).replace(
     SYNTAX_PATTERN,
     (match, fence?: string, _backticks?: string, hidingSyntax?: string) => {
       if (hidingSyntax) return match.replace(/[<|]/g, "\\$&");
@@ -33,4 +37,14 @@ export function escapeMarkdown(markdown: string): string {
 /** Takes the content of a code block from Markdown that `escapeMarkdown` returned. */
 export function restoreTabs(code: string): string {
   return code.replaceAll(TAB_PLACEHOLDER, "\t");
+}
+
+/** The renderer draws an image within text as an empty box, so it becomes a link with its alt text. */
+function replaceInlineImages(markdown: string): string {
+  return markdown.replace(INLINE_IMAGE_PATTERN, (match, ...groups: (string | undefined)[]) => {
+    const [_fence, _backticks, outerLinkStart, altText, destination] = groups;
+    if (!destination) return match;
+    const label = altText ? `Image: ${altText}` : "Image";
+    return outerLinkStart ? `[${label}` : `[${label}]${destination}`;
+  });
 }
