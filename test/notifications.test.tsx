@@ -1,6 +1,7 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { fillField, pressButton, renderApp, renderConnectedApp } from "./support/render-app";
+import { renderTerminal, typeText } from "./support/terminal/terminal-screen";
 import { addProfile, startServerForTest } from "./support/test-runtime";
 
 function addRunningAgent(server, title = "Refund reasons") {
@@ -85,6 +86,23 @@ describe("tapping a banner over an unsaved form", () => {
 
     await waitFor(() => expect(profiles.getActiveProfile()?.name).toBe("build-box"));
   });
+});
+
+test("tapping another terminal's banner keeps the keys that a terminal has queued", async () => {
+  const { getSentText, phone, server, serverStore } = await renderTerminal();
+  const { profileId, projects } = serverStore;
+  server.addSession({ id: "build", projectId: "api", kind: "terminal", title: "build" });
+  await waitFor(() => expect(projects.index$.get()?.sessions.has("build")).toBe(true));
+  act(() => phone.setNetworkAvailable(false));
+  typeText("ls");
+  await screen.findByText("2 keys waiting");
+
+  act(() => phone.adapters.notifier.tapBanner({ profileId, sessionId: "build" }));
+  await screen.findByRole("heading", { name: "build" });
+  act(() => phone.setNetworkAvailable(true));
+  await pressButton("Back");
+
+  await waitFor(() => expect(getSentText()).toBe("ls"));
 });
 
 test("tapping the banner of a session that has ended says so", async () => {

@@ -1,4 +1,4 @@
-import { router, type Href } from "expo-router";
+import { router, useNavigationContainerRef, type Href } from "expo-router";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -35,6 +35,7 @@ export function useOpenTerminal(): (profileId: string, sessionId: string) => voi
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isCompactLandscape = useIsCompactLandscape();
+  const navigation = useNavigationContainerRef();
 
   return (profileId, sessionId) => {
     const server = servers.getServer(profileId);
@@ -47,6 +48,17 @@ export function useOpenTerminal(): (profileId: string, sessionId: string) => voi
       hasBanner: session?.usesFallbackAccount ?? false,
     });
     server?.terminals.preloadTerminal(sessionId, view, settings.settings$.peek().fontSize);
-    router.navigate(getSessionHref("terminal", profileId, sessionId));
+
+    const href = getSessionHref("terminal", profileId, sessionId);
+    // `navigate` would reuse another terminal's screen, and discard the keys that it has queued.
+    if (isOtherTerminal(navigation.getCurrentRoute(), sessionId)) router.push(href);
+    else router.navigate(href);
   };
+}
+
+function isOtherTerminal(
+  route: { name: string; params?: { sessionId?: string } } | undefined,
+  sessionId: string,
+): boolean {
+  return route?.name === "terminal" && route.params?.sessionId !== sessionId;
 }
