@@ -31,15 +31,20 @@ test.each([
 test.each([
   ["See ![chart](a.png) and [docs](b)", "See [Image: chart](a.png) and [docs](b)"],
   ["![chart](a.png) [docs](b)", "[Image: chart](a.png) [docs](b)"],
+  ["![chart](a.png)\r\nCaption", "[Image: chart](a.png)\r\nCaption"],
+  ["Result:\n![chart](a.png)", "Result:\n[Image: chart](a.png)"],
   ["- ![](a.png)", "- [Image](a.png)"],
   ["[![build](a.svg)](ci)", "[Image: build](ci)"],
 ])("turns the inline image in %j into a link", (markdown, expected) => {
   expect(escapeMarkdown(markdown)).toBe(expected);
 });
 
-test.each(["![chart](a.png)", "Use `![alt](url)`", "```\nx = vec![1](2)\n```", "a \\![b](c)"])(
-  "leaves %j unchanged, which has no inline image",
-  (markdown) => {
-    expect(escapeMarkdown(markdown)).toBe(markdown);
-  },
-);
+test.each([
+  "![chart](a.png)",
+  "Result:\r\n\r\n![chart](a.png)\r\n\r\nDone",
+  "Use `![alt](url)`",
+  "```\nx = vec![1](2)\n```",
+  "a \\![b](c)",
+])("leaves %j unchanged, which has no inline image", (markdown) => {
+  expect(escapeMarkdown(markdown)).toBe(markdown);
+});

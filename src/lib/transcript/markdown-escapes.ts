@@ -6,14 +6,11 @@ const CODE = `${FENCED_CODE}|${INDENTED_CODE}|${CODE_SPAN}`;
 const HTML_BLOCK_START = String.raw`^[ \t>]*(?:${LIST_MARKER})?<(?=[!?]|/?[a-z][a-z\d-]*(?:[\s/>]|$))`;
 const SPOILER_DELIMITER = String.raw`(?<!\\)\|\|`;
 const IMAGE = String.raw`(?<!\\)!\[([^[\]\n]*)\](\([^()\n]*\))`;
-const STANDALONE_IMAGE = String.raw`^!\[[^[\]\n]*\]\([^()\n]*\)[ \t]*$`;
+const IMAGE_PARAGRAPH = String.raw`^(?<!\S[ \t\r]*\n)!\[[^[\]\n]*\]\([^()\n]*\)[ \t]*$(?!\r?\n[ \t]*\S)`;
 
 /** Code comes first, so that no syntax inside it is matched. */
 const SYNTAX_PATTERN = new RegExp(`${CODE}|(${HTML_BLOCK_START}|${SPOILER_DELIMITER})`, "gim");
-const INLINE_IMAGE_PATTERN = new RegExp(
-  String.raw`${CODE}|${STANDALONE_IMAGE}|(\[)?${IMAGE}`,
-  "gm",
-);
+const INLINE_IMAGE_PATTERN = new RegExp(String.raw`${CODE}|${IMAGE_PARAGRAPH}|(\[)?${IMAGE}`, "gm");
 
 /** A private-use character. */
 const TAB_PLACEHOLDER = "\uE009";
