@@ -113,12 +113,13 @@ describe("flow control", () => {
   });
 
   /** Returns the frames of four seconds of a flood at 800 ms and 64 kbit/s. */
-  function recordFlood(screen) {
-    const { frames, writeRepeatedly } = createStartedFixture({
+  function recordFlood(screen, { isAfterInterrupt = false } = {}) {
+    const { pacer, frames, writeRepeatedly } = createStartedFixture({
       roundTripMs: 800,
       bytesPerMs: 8,
       screen,
     });
+    pacer.recordInput(isAfterInterrupt);
     writeRepeatedly(CHUNK, 2000, 1);
     frames.length = 0;
     writeRepeatedly(CHUNK, 4000, 1);
@@ -127,6 +128,10 @@ describe("flow control", () => {
 
   test("sends eight small snapshots a second during a flood on a slow link", () => {
     expect(recordFlood("screen").map((frame) => frame.isSnapshot)).toEqual(Array(32).fill(true));
+  });
+
+  test("sends as many snapshots in a flood that follows a Ctrl-C", () => {
+    expect(recordFlood("screen", { isAfterInterrupt: true })).toHaveLength(32);
   });
 
   test("sends a large snapshot only once the last is rendered", () => {

@@ -24,6 +24,8 @@ const MAX_FLOOD_BYTES = 1536;
 const INTERRUPT_FRAME_COUNT = 3;
 /** A pause of this length after Ctrl-C is taken as the end of the interrupted output. */
 const INTERRUPT_SETTLE_MS = 5;
+/** Output after this time is not the answer to Ctrl-C, so it no longer waits for such a pause. */
+const INTERRUPT_TIMEOUT_MS = 1000;
 
 interface OutputPacerOptions {
   roundTripMs: number | undefined;
@@ -54,6 +56,7 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
   /** While a snapshot that replaced a backlog is in flight, the flood probably continues. */
   let floodByteCount = 0;
   let interruptFrameCount = 0;
+  let interruptedAt = -Infinity;
   let lastOutputAt = 0;
   let lastSentAt = -Infinity;
   let lastFrameByteCount = 0;
@@ -87,6 +90,10 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
     return floodByteCount > 0 || !window.isOpen();
   }
 
+  function isInterruptPending(): boolean {
+    return interruptFrameCount > 0 && performance.now() - interruptedAt < INTERRUPT_TIMEOUT_MS;
+  }
+
   function canOverlapSnapshots(): boolean {
     return mode === "skipping" && floodByteCount <= MAX_FLOOD_BYTES && window.isOpen();
   }
@@ -96,7 +103,7 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
     const isIdle = mode === "streaming" && !snapshot && backlogByteCount === 0;
     if (!isStarted || isIdle || mode === "capturing") return undefined;
     if (isBlocked()) {
-      if (interruptFrameCount > 0) return lastOutputAt + INTERRUPT_SETTLE_MS;
+      if (isInterruptPending()) return lastOutputAt + INTERRUPT_SETTLE_MS;
       return canOverlapSnapshots() ? lastSentAt + FLOOD_SNAPSHOT_INTERVAL_MS : undefined;
     }
     if (mode === "skipping" || snapshot) return 0;
@@ -122,7 +129,7 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
   }
 
   function sendNext(): void {
-    const isBypass = isBlocked() && interruptFrameCount > 0;
+    const isBypass = isBlocked() && isInterruptPending();
     if (isBypass) {
       interruptFrameCount--;
       skipBacklogOver(MAX_URGENT_BACKLOG_MS);
@@ -202,6 +209,7 @@ export function createOutputPacer(options: OutputPacerOptions): OutputPacer {
       burstRestoredAt = 0;
       if (isInterrupt) {
         interruptFrameCount = INTERRUPT_FRAME_COUNT;
+        interruptedAt = performance.now();
         skipBacklogOver(MAX_URGENT_BACKLOG_MS);
       }
       flushOutput();
