@@ -31,6 +31,8 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 
 module.exports = {
   testTimeout: 120_000,
+  // On two cores every file would run in one process, which grows by gigabytes.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     createPhoneProject("ios"),
     createPhoneProject("android"),
